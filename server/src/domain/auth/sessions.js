@@ -1,0 +1,79 @@
+import { DAY, HOUR, after } from '@companion/rules/common/durations';
+import { digest, newId, newSecret } from '../../infra/ids.js';
+import { audit } from '../audit/entries.js';
+import { ACCESS_CHANGED, findActor, requireByEmail } from '../people/accounts.js';
+
+const IDLE_LIMIT = 30 * DAY;
+const AGE_LIMIT = 90 * DAY;
+// Use is recorded this coarsely so that reading costs no write.
+const USE_PRECISION = HOUR;
+
+function isExpired(eb, now) {
+  return eb.or([
+    eb('lastUsedAt', '<=', after(now, -IDLE_LIMIT)),
+    eb('createdAt', '<=', after(now, -AGE_LIMIT)),
+  ]);
+}
+
+export async function startSession({ db, now }, employeeId) {
+  const token = newSecret();
+  await db
+    .insertInto('sessions')
+    .values({ id: newId(), tokenHash: digest(token), employeeId, createdAt: now, lastUsedAt: now })
+    .execute();
+  return token;
+}
+
+export function issueToken(context, email) {
+  return context.transact(async (tx) => {
+    const { id } = await requireByEmail(tx, email);
+    await audit(tx, 'token.issued', id);
+    return startSession(tx, id);
+  });
+}
+
+/** The caller behind a token's hash, or undefined when the token is dead. */
+export async function resumeSession(context, tokenHash) {
+  const { db, now } = context;
+  const session = await db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('tokenHash', '=', tokenHash)
+    .where((eb) => eb.not(isExpired(eb, now)))
+    .executeTakeFirst();
+  const actor = session && (await findActor(context, session.employeeId));
+  if (!actor) return undefined;
+
+  if (session.lastUsedAt < after(now, -USE_PRECISION)) {
+    await context
+      .transact((tx) =>
+        tx.db
+          .updateTable('sessions')
+          .set({ lastUsedAt: now })
+          .where('id', '=', session.id)
+          .execute(),
+      )
+      // A full disk must not stop people from reading.
+      .catch((error) => context.services.log.warn({ err: error }, 'could not record token use'));
+  }
+  return { ...actor, sessionId: session.id };
+}
+
+export function endSession(context) {
+  return context.transact(async (tx) => {
+    await tx.db.deleteFrom('sessions').where('id', '=', tx.actor.sessionId).execute();
+    tx.signal(ACCESS_CHANGED, [tx.actor.id]);
+  });
+}
+
+export async function endAllSessions(tx, employeeId) {
+  await tx.db.deleteFrom('sessions').where('employeeId', '=', employeeId).execute();
+  tx.signal(ACCESS_CHANGED, [employeeId]);
+}
+
+export async function forgetExpiredSessions({ db, now }) {
+  await db
+    .deleteFrom('sessions')
+    .where((eb) => isExpired(eb, now))
+    .execute();
+}

@@ -1,0 +1,9 @@
+/** What Home shows from every area, in one request. */
+export async function summariseHome(context) {
+  const gather = (name) => Promise.all(context.services.hooks(name).map((hook) => hook(context)));
+  const [counts, appointments] = await Promise.all([gather('homeCounts'), gather('appointments')]);
+  return {
+    counts: Object.assign({}, ...counts),
+    appointments: appointments.flat().sort((a, b) => a.start.localeCompare(b.start)),
+  };
+}

@@ -1,0 +1,64 @@
+import { ROLES } from '@companion/rules/people/roles';
+import { toPeople } from '../../infra/live/audience.js';
+import { Refusal } from '../../infra/refusal.js';
+import { audit } from '../audit/entries.js';
+
+export const ACCESS_CHANGED = 'access.changed';
+
+/** Makes every server look these people up again, and close the sockets of dead tokens. */
+export function announceAccessChange(tx, employeeIds) {
+  tx.signal(ACCESS_CHANGED, employeeIds);
+  tx.publish(toPeople(employeeIds), 'me.changed', {});
+}
+
+/** An active employee as commands see their caller, or undefined. */
+export async function findActor({ db }, employeeId) {
+  const rows = await db
+    .selectFrom('employees')
+    .innerJoin('employeeRoles', 'employeeRoles.employeeId', 'id')
+    .leftJoin('departmentApprovers as approvers', 'approvers.employeeId', 'id')
+    .select(['id', 'name', 'employees.departmentId', 'role', 'approvers.departmentId as approves'])
+    .where('id', '=', employeeId)
+    .where('active', '=', true)
+    .execute();
+  if (rows.length === 0) return undefined;
+
+  const [{ id, name, departmentId, approves }] = rows;
+  const held = [...rows.map((row) => row.role), approves && 'approver'];
+  return { id, name, departmentId, roles: ROLES.filter((role) => held.includes(role)) };
+}
+
+export async function requireByEmail({ db }, email) {
+  const employee = await db
+    .selectFrom('employees')
+    .select(['id', 'name'])
+    .where('email', '=', email.trim().toLowerCase())
+    .where('active', '=', true)
+    .executeTakeFirst();
+  if (employee) return employee;
+  throw new Refusal(404, 'not_found', `No active employee has the email ${email}`);
+}
+
+export async function holdersOf({ db }, role) {
+  const rows = await db
+    .selectFrom('employeeRoles')
+    .innerJoin('employees', 'id', 'employeeId')
+    .select('id')
+    .where('role', '=', role)
+    .where('active', '=', true)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+export function grantRole(context, employeeId, role) {
+  return context.transact(async (tx) => {
+    const roles = role === 'guard' ? [role] : [...new Set([role, 'employee'])];
+    await tx.db
+      .insertInto('employeeRoles')
+      .values(roles.map((name) => ({ employeeId, role: name })))
+      .onConflict((clash) => clash.doNothing())
+      .execute();
+    await audit(tx, 'role.granted', employeeId, { role });
+    announceAccessChange(tx, [employeeId]);
+  });
+}

@@ -1,0 +1,15 @@
+import { fold } from '@companion/rules/common/fold';
+import { insertAll } from '../../infra/db/bulk.js';
+import { newId } from '../../infra/ids.js';
+
+/** Creates the departments that are new, and returns a look-up from name to id. */
+export async function ensureDepartments({ db }, names) {
+  const rows = [...new Set(names)].map((name) => ({ id: newId(), name, foldedName: fold(name) }));
+  await insertAll(db, 'departments', rows, (query) =>
+    query.onConflict((clash) => clash.doNothing()),
+  );
+
+  const departments = await db.selectFrom('departments').select(['id', 'foldedName']).execute();
+  const ids = new Map(departments.map(({ id, foldedName }) => [foldedName, id]));
+  return (name) => ids.get(fold(name));
+}
