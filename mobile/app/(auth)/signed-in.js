@@ -1,0 +1,1 @@
+export { LoginReturnScreen as default } from '../../src/screens/auth/LoginReturnScreen';

@@ -1,0 +1,1 @@
+export { PagesLayout as default } from '../../../src/screens/shell/PagesLayout';

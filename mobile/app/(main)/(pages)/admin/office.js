@@ -1,0 +1,1 @@
+export { OfficeSettingsScreen as default } from '../../../../src/screens/admin/OfficeSettingsScreen';

@@ -1,0 +1,5 @@
+import { http } from './http';
+
+export function fetchHome() {
+  return http.get('/home');
+}

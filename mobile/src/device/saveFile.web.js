@@ -1,0 +1,9 @@
+const KEPT_FOR_MS = 60_000;
+
+export async function saveFile({ name, type, content }) {
+  const href = URL.createObjectURL(new Blob([content], { type }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), KEPT_FOR_MS);
+}
+
+export function discardSavedFiles() {}

@@ -1,0 +1,2 @@
+/** Phones close overlays with the back button or a swipe. */
+export function useEscapeKey() {}

@@ -1,0 +1,4 @@
+import { phone } from './current';
+
+export const platformName = 'android';
+export const { serverUrl } = phone;

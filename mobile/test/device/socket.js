@@ -1,0 +1,5 @@
+import { phone } from './current';
+
+export function openSocket(url) {
+  return phone.openSocket(url);
+}
