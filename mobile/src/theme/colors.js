@@ -25,6 +25,9 @@ export const lightColors = {
   inverse: '#292827',
   onInverse: '#f3f2f1',
   inverseLink: '#77b7f7',
+  // The same in both themes: scanners need dark on light.
+  paper: '#ffffff',
+  ink: '#000000',
   accent: '#3390ec',
   chatBar: '#ffffff',
   wallpaper: '#b8d4a8',
@@ -64,6 +67,8 @@ export const darkColors = {
   inverse: '#edebe9',
   onInverse: '#201f1e',
   inverseLink: '#115ea3',
+  paper: '#ffffff',
+  ink: '#000000',
   accent: '#64b5f6',
   chatBar: '#17212b',
   wallpaper: '#0e1621',
