@@ -35,6 +35,9 @@ export const lightColors = {
   ownBubbleTime: '#3d7d2b',
   otherBubble: '#ffffff',
   otherBubbleTime: '#5f6b76',
+  bubbleLink: '#115ea3',
+  bubbleInset: 'rgba(17, 94, 163, 0.08)',
+  highlight: 'rgba(25, 118, 210, 0.3)',
   // One per person, for avatars and names in groups. Each is readable as text on a card.
   people: ['#0f6cbd', '#00796b', '#8e562e', '#7b4bb7', '#b4306b', '#2e7d32', '#b4451b'],
   onPeople: '#ffffff',
@@ -76,6 +79,9 @@ export const darkColors = {
   ownBubbleTime: 'rgba(255, 255, 255, 0.74)',
   otherBubble: '#182533',
   otherBubbleTime: 'rgba(255, 255, 255, 0.6)',
+  bubbleLink: '#b3d9ff',
+  bubbleInset: 'rgba(179, 217, 255, 0.08)',
+  highlight: 'rgba(100, 181, 246, 0.25)',
   people: ['#77b7f7', '#5fd0c0', '#e8b887', '#c3a5f0', '#f59cc3', '#8fd685', '#f7a583'],
   onPeople: '#11151b',
 };
