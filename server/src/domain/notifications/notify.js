@@ -31,14 +31,43 @@ export async function notify(
   }
 }
 
-/** Removes the alerts about something that no longer exists, for everyone or for some people. */
-export async function withdrawNotifications(tx, subjectId, employeeIds) {
-  const removed = await tx.db
-    .deleteFrom('notifications')
-    .where('subjectId', '=', subjectId)
-    .$if(Boolean(employeeIds), (query) => query.where('employeeId', 'in', employeeIds))
-    .returning('employeeId')
-    .execute();
-  if (removed.length === 0) return;
-  tx.publish(toPeople(removed.map((row) => row.employeeId)), 'notification.changed', {});
+async function applyToInboxes(tx, change) {
+  const changed = await change.returning('employeeId').execute();
+  if (changed.length === 0) return;
+  tx.publish(toPeople(changed.map((row) => row.employeeId)), 'notification.changed', {});
+}
+
+/**
+ * Removes the alerts about something that no longer exists, for everyone or for some people.
+ * `subject` is an id, or a query for ids.
+ */
+export function withdrawNotifications(tx, subject, employeeIds) {
+  return applyToInboxes(
+    tx,
+    tx.db
+      .deleteFrom('notifications')
+      .where('subjectId', typeof subject === 'string' ? '=' : 'in', subject)
+      .$if(Boolean(employeeIds), (query) => query.where('employeeId', 'in', employeeIds)),
+  );
+}
+
+/** Changes what the alerts about a subject say, without alerting again. */
+export function rewordNotifications(tx, subjectId, body) {
+  return applyToInboxes(
+    tx,
+    tx.db.updateTable('notifications').set({ body }).where('subjectId', '=', subjectId),
+  );
+}
+
+/** Marks the caller's alerts read once they have seen the subjects, given as a query for ids. */
+export function settleNotifications(tx, subjects) {
+  return applyToInboxes(
+    tx,
+    tx.db
+      .updateTable('notifications')
+      .set({ readAt: tx.now })
+      .where('employeeId', '=', tx.actor.id)
+      .where('readAt', 'is', null)
+      .where('subjectId', 'in', subjects),
+  );
 }

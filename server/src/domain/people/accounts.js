@@ -17,15 +17,17 @@ export async function findActor({ db }, employeeId) {
     .selectFrom('employees')
     .innerJoin('employeeRoles', 'employeeRoles.employeeId', 'id')
     .leftJoin('departmentApprovers as approvers', 'approvers.employeeId', 'id')
-    .select(['id', 'name', 'employees.departmentId', 'role', 'approvers.departmentId as approves'])
+    .select(['id', 'name', 'avatarKey', 'employees.departmentId'])
+    .select(['role', 'approvers.departmentId as approves'])
     .where('id', '=', employeeId)
     .where('active', '=', true)
     .execute();
   if (rows.length === 0) return undefined;
 
-  const [{ id, name, departmentId, approves }] = rows;
+  const [{ id, name, avatarKey, departmentId, approves }] = rows;
   const held = [...rows.map((row) => row.role), approves && 'approver'];
-  return { id, name, departmentId, roles: ROLES.filter((role) => held.includes(role)) };
+  const roles = ROLES.filter((role) => held.includes(role));
+  return { id, name, avatarKey, departmentId, roles };
 }
 
 export async function requireByEmail({ db }, email) {
