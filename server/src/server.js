@@ -6,6 +6,17 @@ import { repeat } from './infra/repeat.js';
 import { openServices } from './services.js';
 
 const JOB_TICK = 15 * SECOND;
+const DRAIN_LIMIT = 5 * SECOND;
+
+/** Lets requests finish, but waits neither for kept-alive connections nor for a paused video. */
+async function drain(app) {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 20);
+  const cutOff = setTimeout(() => app.server.closeAllConnections(), DRAIN_LIMIT);
+  await app.close().finally(() => {
+    clearInterval(sweep);
+    clearTimeout(cutOff);
+  });
+}
 
 async function linkServers(services) {
   if (!services.config.redisUrl) return undefined;
@@ -37,7 +48,7 @@ export async function createServer(config, options) {
   }
 
   async function close() {
-    await app.close();
+    await drain(app);
     await Promise.all(loops.map((stop) => stop()));
     link?.close();
     await services.close();
