@@ -65,6 +65,7 @@ export function createCaller(url, token) {
   };
 
   return {
+    url,
     token,
     request,
     get: shortcut('GET'),
