@@ -26,5 +26,14 @@ async function registerOnce() {
   );
 }
 
-onLive('notification.new', pushService.receive);
+const silencers = [];
+
+/** Lets an area hold back the banner for something that is already on screen. */
+export function silenceNotifications(isOnScreen) {
+  silencers.push(isOnScreen);
+}
+
+onLive('notification.new', (notification) => {
+  if (!silencers.some((isOnScreen) => isOnScreen(notification))) pushService.receive(notification);
+});
 whileSignedIn(() => onLive('resync', registerOnce));
