@@ -1,0 +1,27 @@
+export default {
+  workspaces: {
+    '.': {
+      // Folders whose modules are found at run time, not imported by name.
+      entry: [
+        'server/bin/commands/*.js',
+        'server/src/{api/routes,demo/seeds,infra/db/migrations}/*.js',
+        'server/src/domain/*/hooks.js',
+        'server/src/**/*Worker.js',
+        'bench/suites/*.js',
+        'e2e/*.test.js',
+      ],
+    },
+    rules: { includeEntryExports: true },
+    mobile: {
+      entry: [
+        'app/**/*.js',
+        'src/**/*.{web,ios,android}.js',
+        'src/**/*.test.js',
+        'public/*.js',
+        'test/device/*.js',
+        'test/phone/*',
+        '*.config.js',
+      ],
+    },
+  },
+};
