@@ -12,6 +12,9 @@ export const ROLES = [
 /** `approver` follows from a department's list of approvers, so nobody is given it. */
 export const GRANTABLE_ROLES = ROLES.filter((role) => role !== 'approver');
 
+/** These read pay or health, so an import never gives or takes them. */
+export const PROTECTED_ROLES = ['finance', 'benefits'];
+
 export function holdsAny(person, roles) {
   return roles.some((role) => person.roles.includes(role));
 }
