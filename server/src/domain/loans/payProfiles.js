@@ -1,0 +1,60 @@
+import { forAll, insertAll } from '../../infra/db/bulk.js';
+import { audit } from '../audit/entries.js';
+import { lockCurrency } from '../office/office.js';
+import { readEntry } from '../people/directory.js';
+import { announce, changeLoans, lockLoans, refuseOwn } from './changes.js';
+
+const FIELDS = ['netPay', 'hireDate', 'contractEnd', 'onHold'];
+
+export async function findPayProfiles({ db }, employeeIds) {
+  const rows = await forAll(employeeIds, (chunk) =>
+    db.selectFrom('payProfiles').selectAll().where('employeeId', 'in', chunk),
+  );
+  return new Map(rows.map((row) => [row.employeeId, row]));
+}
+
+export async function findPayProfile(context, employeeId) {
+  return (await findPayProfiles(context, [employeeId])).get(employeeId) ?? null;
+}
+
+/** Adds or replaces any number. The caller sees to it that nobody saves their own. */
+export async function savePayProfiles(tx, profiles) {
+  if (profiles.length === 0) return;
+  await lockLoans(tx);
+  await lockCurrency(tx);
+  const rows = profiles.map(({ employeeId, netPay, hireDate, contractEnd, onHold }) => ({
+    employeeId,
+    netPay,
+    hireDate,
+    contractEnd: contractEnd ?? null,
+    onHold: onHold ?? false,
+  }));
+  const replace = (eb) => Object.fromEntries(FIELDS.map((name) => [name, eb.ref(`excluded.${name}`)]));
+  await insertAll(tx.db, 'payProfiles', rows, (query) =>
+    query.onConflict((clash) => clash.column('employeeId').doUpdateSet(replace)),
+  );
+  announce(
+    tx,
+    rows.map((row) => row.employeeId),
+  );
+}
+
+/** Records that finance saw someone's pay. Admins read the log, so a borrower is never named. */
+export function auditLookAtPay(context, page, subjectId = null) {
+  return context.transact((tx) => audit(tx, 'pay.viewed', subjectId, { page }));
+}
+
+export async function viewPayProfile(context, employeeId) {
+  const employee = await readEntry(context, employeeId);
+  await auditLookAtPay(context, 'payProfile', employeeId);
+  return { employee, profile: await findPayProfile(context, employeeId) };
+}
+
+export function editPayProfile(context, employeeId, profile) {
+  return changeLoans(context, async (tx) => {
+    refuseOwn(tx, employeeId);
+    await readEntry(tx, employeeId);
+    await savePayProfiles(tx, [{ ...profile, employeeId }]);
+    await audit(tx, 'payProfile.changed', employeeId);
+  });
+}
