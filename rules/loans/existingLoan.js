@@ -24,7 +24,8 @@ export function scheduleOfExisting(loan) {
 /** Why such a loan's figures cannot be right, as `{ field, message }`, or undefined. */
 export function whyImpossible(loan, earliestMonth) {
   const { amount, balance, months, instalment, nextMonth } = loan;
-  if (balance > amount) return { field: 'balance', message: 'The balance is above the amount lent' };
+  if (balance > amount)
+    return { field: 'balance', message: 'The balance is above the amount lent' };
   if (!(months >= 1 && months <= MAX_MONTHS)) {
     return { field: 'months', message: `The months left must be from 1 to ${MAX_MONTHS}` };
   }

@@ -21,7 +21,9 @@ const offer = z.object({
   version: z.int(),
   name: z.string(),
   eligible: z.boolean(),
-  reason: z.object({ code: z.string(), message: z.string(), date: z.string().nullable() }).nullable(),
+  reason: z
+    .object({ code: z.string(), message: z.string(), date: z.string().nullable() })
+    .nullable(),
   minAmount: z.int(),
   maxAmount: z.int(),
   maxAmountMonths: z.int().optional(),
@@ -48,7 +50,12 @@ export const routes = [
   ),
   route(
     'GET /loan-requests',
-    { summary: 'One’s requests, newest first', flag, query: pageQuery, returns: listOf(loanRequest) },
+    {
+      summary: 'One’s requests, newest first',
+      flag,
+      query: pageQuery,
+      returns: listOf(loanRequest),
+    },
     ({ context, query }) => listOwnRequests(context, query),
   ),
   route(

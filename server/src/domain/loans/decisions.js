@@ -59,7 +59,10 @@ async function grantLoan(tx, request) {
 export function approveRequest(context, id) {
   return decide(context, id, async (tx, request, standing) => {
     if (request.firstApproverId === tx.actor.id) {
-      throw conflict('needs_colleague', 'You have approved this. A second person must approve too.');
+      throw conflict(
+        'needs_colleague',
+        'You have approved this. A second person must approve too.',
+      );
     }
     const problem = await findProblem(tx, request.consent.product, standing, request);
     if (problem) {

@@ -67,7 +67,8 @@ export function loansWithPeople({ db }) {
 /** Finance's list. `status` may also be `leavers`: running loans of people who have left. */
 export async function listLoans(context, { q = '', status, ...page }) {
   let query = loansWithPeople(context).selectAll('loans');
-  if (status === 'leavers') query = query.where('status', '=', 'active').where('active', '=', false);
+  if (status === 'leavers')
+    query = query.where('status', '=', 'active').where('active', '=', false);
   else if (status) query = query.where('status', '=', status);
   for (const word of foldedWords(q)) {
     query = query.where((eb) => eb(eb.fn('strpos', ['searchText', eb.val(word)]), '>', 0));

@@ -29,7 +29,8 @@ export async function savePayProfiles(tx, profiles) {
     contractEnd: contractEnd ?? null,
     onHold: onHold ?? false,
   }));
-  const replace = (eb) => Object.fromEntries(FIELDS.map((name) => [name, eb.ref(`excluded.${name}`)]));
+  const replace = (eb) =>
+    Object.fromEntries(FIELDS.map((name) => [name, eb.ref(`excluded.${name}`)]));
   await insertAll(tx.db, 'payProfiles', rows, (query) =>
     query.onConflict((clash) => clash.column('employeeId').doUpdateSet(replace)),
   );

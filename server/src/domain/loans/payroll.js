@@ -77,11 +77,18 @@ async function requireExported(tx, month) {
 export function alterLine(context, month, loanId, { amount }) {
   return changeLoans(context, async (tx) => {
     if ((await requireExported(tx, month)).confirmedAt) {
-      throw conflict('already_confirmed', 'This month is confirmed. Reverse the deduction instead.');
+      throw conflict(
+        'already_confirmed',
+        'This month is confirmed. Reverse the deduction instead.',
+      );
     }
     refuseOwn(tx, (await requireLoan(tx, loanId)).employeeId);
     const isLine = (eb) => eb.and({ month, loanId });
-    const line = await tx.db.selectFrom('payrollLines').selectAll().where(isLine).executeTakeFirst();
+    const line = await tx.db
+      .selectFrom('payrollLines')
+      .selectAll()
+      .where(isLine)
+      .executeTakeFirst();
     if (!line) throw notFound('Line');
     if (amount > line.due) {
       const message = `This is more than the ${(await amountFormatter(tx))(line.due)} that was due`;

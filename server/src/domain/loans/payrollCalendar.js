@@ -8,7 +8,12 @@ export async function officeToday(context) {
 
 /** Months run in order, so only the latest export can be waiting to be confirmed. */
 export function latestExport({ db }) {
-  return db.selectFrom('payrollMonths').selectAll().orderBy('id', 'desc').limit(1).executeTakeFirst();
+  return db
+    .selectFrom('payrollMonths')
+    .selectAll()
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
 }
 
 /** This month, or the one after the latest export if that is later. */

@@ -88,7 +88,9 @@ export async function readPayrollMonth(context, month, { q = '', cursor, limit }
   if (lines.length > 0) await auditLookAtPay(context, 'payroll');
 
   const matches = matcherFor(q);
-  const found = q ? lines.filter((line) => matches(`${line.employeeName} ${line.employeeNo}`)) : lines;
+  const found = q
+    ? lines.filter((line) => matches(`${line.employeeName} ${line.employeeNo}`))
+    : lines;
   const start = found.findIndex((line) => line.loanId === cursor) + 1;
   const items = found.slice(start, start + limit);
   return {

@@ -4,7 +4,7 @@ import { instalmentOf, peakOf } from '@companion/rules/loans/schedule';
 import { conflict, notFound } from '../../infra/refusal.js';
 import { entriesOf, post } from './ledger.js';
 import { standingEntries } from './loans.js';
-import { earliestOpenMonth, officeToday } from './payrollCalendar.js';
+import { earliestOpenMonth, officeToday, rowWithPayroll } from './payrollCalendar.js';
 import { refuseWhileWithPayroll, serviceLoan } from './servicing.js';
 
 /** A payout goes back to waiting, and an imported loan frees its reference for a corrected file. */
@@ -16,13 +16,16 @@ async function undoLending(tx, loan, entry, standing) {
   return { status: 'cancelled', schedule: [] };
 }
 
-async function undoPayment(tx, { schedule }, { principal, interest, scheduleChange }) {
+/** Restores the earlier schedule if nothing has happened since; else the money goes to the end. */
+async function undoPayment(tx, loan, { principal, interest, scheduleChange }) {
+  const { schedule } = loan;
   const earliest = await earliestOpenMonth(tx);
   if (!scheduleChange) {
     return { schedule: withRowsAtEnd(schedule, [instalmentOf(-principal, -interest)], earliest) };
   }
   const { before, after } = scheduleChange;
-  if (!isDeepStrictEqual(schedule, after)) {
+  const frozen = await rowWithPayroll(tx, loan);
+  if (!isDeepStrictEqual(schedule, after) || (frozen && !isDeepStrictEqual(frozen, before[0]))) {
     return { schedule: withRowsAtEnd(schedule, spread(-principal, peakOf(before)), earliest) };
   }
   const hasMissedMonths = after.length === 0 && before[0].month < earliest;

@@ -80,7 +80,11 @@ export function payOut(context, id, { date, reference }) {
 
 export async function markCancelled(tx, loan, comment) {
   await saveLoans(tx, [{ ...loan, status: 'cancelled', schedule: [] }]);
-  await tx.db.updateTable('loanRequests').set({ comment }).where('id', '=', loan.requestId).execute();
+  await tx.db
+    .updateTable('loanRequests')
+    .set({ comment })
+    .where('id', '=', loan.requestId)
+    .execute();
 }
 
 /** Calls off an approved loan that will not be paid out. */
