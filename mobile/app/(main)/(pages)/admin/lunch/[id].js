@@ -1,0 +1,1 @@
+export { LunchSiteScreen as default } from '../../../../../src/screens/lunch/LunchSiteScreen';

@@ -1,0 +1,1 @@
+export { LunchSitesScreen as default } from '../../../../../src/screens/lunch/LunchSitesScreen';

@@ -1,0 +1,1 @@
+export { GatePassesScreen as default } from '../../../../src/screens/passes/GatePassesScreen';

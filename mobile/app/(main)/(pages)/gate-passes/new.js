@@ -1,0 +1,1 @@
+export { NewGatePassScreen as default } from '../../../../src/screens/passes/NewGatePassScreen';

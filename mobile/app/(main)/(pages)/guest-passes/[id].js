@@ -1,0 +1,1 @@
+export { GuestPassScreen as default } from '../../../../src/screens/passes/GuestPassScreen';

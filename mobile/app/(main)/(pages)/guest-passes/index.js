@@ -1,0 +1,1 @@
+export { GuestPassesScreen as default } from '../../../../src/screens/passes/GuestPassesScreen';

@@ -1,0 +1,1 @@
+export { NewGuestPassScreen as default } from '../../../../src/screens/passes/NewGuestPassScreen';
