@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Tiles } from '../../components/home/Tiles';
 import { UpNext } from '../../components/home/UpNext';
 import { Screen } from '../../components/layout/Screen';
+import { LunchButton } from '../../components/lunch/LunchButton';
 import { IconButton } from '../../components/ui/IconButton';
 import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
@@ -54,6 +55,7 @@ export function HomeScreen() {
   return (
     <Screen scroll actions={<InboxButton />}>
       <Greeting />
+      <LunchButton />
       <UpNext />
       {desks.length > 0 ? (
         <Section title={t('navigation.work')}>

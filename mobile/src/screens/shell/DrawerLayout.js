@@ -4,6 +4,8 @@ import { useEffect } from 'react';
 import { DrawerMenu } from '../../components/layout/DrawerMenu';
 import { keepAppOffline } from '../../device/offlineShell';
 import { isTopLevel } from '../../navigation/destinations';
+// Loaded with the shell, because it saves an approved gate pass for use offline.
+import '../../stores/passes';
 import { useColors } from '../../theme/useColors';
 import { useIsWide } from '../../theme/useIsWide';
 
