@@ -18,3 +18,13 @@ export async function forAll(values, queryFor) {
   for (const chunk of chunksOf(values)) rows.push(await queryFor(chunk).execute());
   return rows.flat();
 }
+
+/** Inserts rows, or where `key` is taken updates `columns`: by default all that the rows have. */
+export function upsertAll(db, table, rows, key, columns = Object.keys(rows[0] ?? {})) {
+  const updated = columns.filter((name) => name !== key);
+  const given = (eb) =>
+    Object.fromEntries(updated.map((name) => [name, eb.ref(`excluded.${name}`)]));
+  return insertAll(db, table, rows, (query) =>
+    query.onConflict((clash) => clash.column(key).doUpdateSet(given)),
+  );
+}
