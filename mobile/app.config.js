@@ -2,6 +2,7 @@ const PAGE = { light: '#f5f7fa', dark: '#0f1115' };
 const CAMERA = 'Companion uses the camera to take photos and videos and to scan codes.';
 const MICROPHONE = 'Companion uses the microphone to record voice notes and videos.';
 const PHOTOS = 'Companion reads only the photos and videos that you choose to send.';
+const SAVING = 'Companion adds only the photos and videos that you choose to save.';
 
 module.exports = {
   name: 'Companion',
@@ -10,7 +11,11 @@ module.exports = {
   scheme: 'companion',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'com.example.companion', supportsTablet: true },
+  ios: {
+    bundleIdentifier: 'com.example.companion',
+    supportsTablet: true,
+    infoPlist: { NSPhotoLibraryAddUsageDescription: SAVING },
+  },
   android: {
     package: 'com.example.companion',
     allowBackup: false,

@@ -13,6 +13,8 @@ export function useServerForm({ schema, defaultValues, send, onDone, mode = 'onT
   const [refusal, setRefusal] = useState(null);
   const [saved, setSaved] = useState(null);
   const announced = useRef(null);
+  const [preparations] = useState(() => new Set());
+  const [isWaiting, setWaiting] = useState(false);
 
   const { run, isBusy } = useAction(
     async (values, options) => {
@@ -37,9 +39,23 @@ export function useServerForm({ schema, defaultValues, send, onDone, mode = 'onT
     onDone?.(saved.result);
   });
 
-  const submit = form.handleSubmit((values) => {
+  /** Lets a field finish its work first; `prepare` resolves to whether the form may be sent. */
+  function beforeSubmit(prepare) {
+    preparations.add(prepare);
+    return () => preparations.delete(prepare);
+  }
+
+  const checkAndSend = form.handleSubmit((values) => {
     setRefusal(null);
     return run(values);
   });
-  return { ...form, submit, refusal, isBusy, isDirty };
+
+  async function submit() {
+    setWaiting(true);
+    const outcomes = await Promise.all([...preparations].map((prepare) => prepare()));
+    setWaiting(false);
+    if (outcomes.every(Boolean)) await checkAndSend();
+  }
+
+  return { ...form, submit, beforeSubmit, refusal, isBusy: isBusy || isWaiting, isDirty };
 }

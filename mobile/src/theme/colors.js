@@ -28,6 +28,7 @@ export const lightColors = {
   // The same in both themes: scanners need dark on light.
   paper: '#ffffff',
   ink: '#000000',
+  overPhoto: 'rgba(0, 0, 0, 0.6)',
   accent: '#3390ec',
   chatBar: '#ffffff',
   wallpaper: '#b8d4a8',
@@ -72,6 +73,7 @@ export const darkColors = {
   inverseLink: '#115ea3',
   paper: '#ffffff',
   ink: '#000000',
+  overPhoto: 'rgba(0, 0, 0, 0.6)',
   accent: '#64b5f6',
   chatBar: '#17212b',
   wallpaper: '#0e1621',

@@ -35,6 +35,7 @@ async function* readParts(request) {
     if (file && FILE_FIELDS.includes(field)) {
       yield { field, name: filename ?? '', chunks: withRefusals(file) };
     } else if (file) file.resume();
+    else if (field === 'name') yield { field, value: String(value) };
     else if (field === 'waveform') yield { field, value: readWaveform(value) };
   }
 }

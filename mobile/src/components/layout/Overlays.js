@@ -4,6 +4,7 @@ import { Modal, Portal, Snackbar } from 'react-native-paper';
 import { useEscapeKey } from '../../device/useEscapeKey';
 import { useOverlays } from '../../stores/overlays';
 import { useColors } from '../../theme/useColors';
+import { ViewerHost } from '../media/ViewerHost';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
@@ -44,11 +45,12 @@ function dismissToast() {
   useOverlays.setState({ toast: null });
 }
 
-/** Draws what `confirm` and `showToast` ask for, above any open sheet. */
+/** Draws what `viewMedia`, `confirm` and `showToast` ask for, above any open sheet. */
 export function Overlays() {
   const { toast, question } = useOverlays();
   return (
     <>
+      <ViewerHost />
       {question ? <Question {...question} /> : null}
       {toast ? (
         <Portal key={toast.message}>

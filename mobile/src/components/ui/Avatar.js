@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colorOfPerson, useColors } from '../../theme/useColors';
+import { ServerPicture } from '../media/ServerPicture';
 import { Text } from './Text';
 
 function initials(name) {
@@ -12,7 +13,7 @@ function initials(name) {
 }
 
 /** For a person or a group: anything with `{ id, name, avatarUrl }`. */
-export function Avatar({ of: { id, name }, size = 44 }) {
+export function Avatar({ of: { id, name, avatarUrl }, size = 44 }) {
   const backgroundColor = colorOfPerson(useColors(), id);
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
@@ -24,6 +25,9 @@ export function Avatar({ of: { id, name }, size = 44 }) {
       >
         {initials(name)}
       </Text>
+      {avatarUrl ? (
+        <ServerPicture path={avatarUrl} size={size > 64 ? 'thumbnail' : 'icon'} />
+      ) : null}
     </View>
   );
 }

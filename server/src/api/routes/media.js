@@ -51,7 +51,7 @@ export const routes = [
     'POST /media',
     {
       summary:
-        'Upload the multipart field `file`, with `poster` for a video or `waveform` (levels from 0 to 100, with commas) for a voice note',
+        'Upload the multipart field `file`, optionally with `name`, `poster` for a video or `waveform` (levels from 0 to 100, with commas) for a voice note',
       status: 201,
       returns: media,
       schema: { consumes: ['multipart/form-data'] },

@@ -63,7 +63,7 @@ async function recordFile(context, key, file, { ext, drawn, waveform, ...found }
 
 /**
  * Stores one upload and describes it. `parts` yields `{ field: 'file', name, chunks }` and, if the
- * sender has them, `{ field: 'poster', chunks }` and `{ field: 'waveform', value }`.
+ * sender has them, `{ field: 'poster', chunks }` and `{ field: 'name' | 'waveform', value }`.
  */
 export async function storeUpload(context, parts) {
   const store = context.services.part(createMediaStore);
@@ -76,8 +76,9 @@ export async function storeUpload(context, parts) {
     for await (const { field, value, ...part } of parts) {
       received[field] = value ?? (await stageFile(store, stagedNames[field], part));
     }
-    const { file, ...extras } = received;
+    const { file, name, ...extras } = received;
     if (!file?.size) throw invalid('no_file', 'Choose a file that is not empty', { field: 'file' });
+    file.name = name ?? file.name;
 
     const found = await examineFile(file, extras);
     await keepFiles(store, key, found.drawn ?? {});

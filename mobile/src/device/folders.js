@@ -1,0 +1,4 @@
+/** Deletes each of these files and folders that exists. */
+export function deleteAll(...entries) {
+  for (const entry of entries) if (entry.exists) entry.delete();
+}

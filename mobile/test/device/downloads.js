@@ -1,0 +1,2 @@
+export async function forgetDownload() {}
+export async function forgetAllDownloads() {}
