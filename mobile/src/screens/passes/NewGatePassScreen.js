@@ -6,8 +6,8 @@ import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
-import { TimePair } from '../../components/passes/TimePair';
 import { usePassForm } from '../../components/passes/usePassForm';
+import { Notice } from '../../components/ui/Notice';
 import { OfficeTimeNote } from '../../components/ui/OfficeTimeNote';
 import { useNow } from '../../hooks/useNow';
 
@@ -31,6 +31,7 @@ export function NewGatePassScreen() {
   const now = useNow();
   const { form, draft } = usePassForm('gate', { schema: gatePassForm, defaultsAt, toInput });
   const problem = draft.exitAt ? gateTimesProblem(draft, now) : null;
+  const problemWith = (field) => problem?.field === field && problem.message;
 
   return (
     <FormScreen
@@ -41,17 +42,16 @@ export function NewGatePassScreen() {
       above={<OfficeTimeNote />}
     >
       <DateTimeField form={form} name="date" mode="date" label={t('passes.fields.date')} />
-      <TimePair
+      <DateTimeField form={form} name="exitTime" mode="time" label={t('passes.fields.exitTime')} />
+      <Notice tone="error" message={problemWith('exitAt')} />
+      <DateTimeField
         form={form}
-        first={{ name: 'exitTime', label: t('passes.fields.exitTime') }}
-        second={{
-          name: 'returnTime',
-          label: t('passes.fields.returnTime'),
-          note: t('passes.fields.returnNote'),
-          optional: true,
-        }}
-        problem={problem}
+        name="returnTime"
+        mode="time"
+        optional
+        label={t('passes.fields.optionalReturn')}
       />
+      <Notice tone="error" message={problemWith('returnAt')} />
       <TextField form={form} name="reason" label={t('passes.fields.reason')} multiline />
       <ChoiceField
         form={form}

@@ -7,7 +7,6 @@ import { DateTimeField } from '../../components/form/DateTimeField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
-import { TimePair } from '../../components/passes/TimePair';
 import { usePassForm } from '../../components/passes/usePassForm';
 import { Notice } from '../../components/ui/Notice';
 import { OfficeTimeNote } from '../../components/ui/OfficeTimeNote';
@@ -59,12 +58,9 @@ export function NewGuestPassScreen() {
       />
       <TextField form={form} name="purpose" label={t('passes.fields.purpose')} />
       <DateTimeField form={form} name="date" mode="date" label={t('passes.fields.date')} />
-      <TimePair
-        form={form}
-        first={{ name: 'fromTime', label: t('passes.fields.from') }}
-        second={{ name: 'toTime', label: t('passes.fields.until') }}
-        problem={problem}
-      />
+      <DateTimeField form={form} name="fromTime" mode="time" label={t('passes.fields.from')} />
+      <DateTimeField form={form} name="toTime" mode="time" label={t('passes.fields.until')} />
+      <Notice tone="error" message={problem?.message} />
       <Notice tone="warning" message={isOver && t('passes.guest.alreadyOver')} />
       <SwitchField form={form} name="endsNextDay" label={t('passes.fields.endsNextDay')} />
     </FormScreen>
