@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { t } from '../i18n/translate';
 import { whileSignedIn } from './account';
 
 const NONE = { toast: null, question: null };
@@ -21,5 +22,16 @@ export function confirm(question) {
     }
     useOverlays.getState().question?.answer(false);
     useOverlays.setState({ question: { ...question, answer } });
+  });
+}
+
+/** The question to ask before typed text is lost. */
+export function confirmDiscard() {
+  return confirm({
+    title: t('forms.discardTitle'),
+    message: t('forms.discardMessage'),
+    confirmLabel: t('forms.discard'),
+    cancelLabel: t('forms.keepEditing'),
+    destructive: true,
   });
 }

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../stores/account';
-import { confirm } from '../../stores/overlays';
+import { confirmDiscard } from '../../stores/overlays';
 import { Screen } from '../layout/Screen';
 import { Card } from '../ui/Card';
 import { SubmitButton } from './SubmitButton';
@@ -24,14 +24,7 @@ export function FormScreen({
   const isSignedIn = useAccount(({ status }) => status === 'signedIn');
 
   usePreventRemove(form.isDirty && isSignedIn, async ({ data }) => {
-    const isDiscarded = await confirm({
-      title: t('forms.discardTitle'),
-      message: t('forms.discardMessage'),
-      confirmLabel: t('forms.discard'),
-      cancelLabel: t('forms.keepEditing'),
-      destructive: true,
-    });
-    if (isDiscarded) navigation.dispatch(data.action);
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 
   return (
