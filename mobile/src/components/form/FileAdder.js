@@ -5,6 +5,7 @@ import { usePicking } from '../../hooks/usePicking';
 import { useUploads } from '../../hooks/useUploads';
 import { FileRow } from '../media/FileRow';
 import { SourceSheet } from '../media/SourceSheet';
+import { describeUpload } from '../media/kinds';
 import { SOURCES } from '../media/sources';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -12,14 +13,14 @@ import { Notice } from '../ui/Notice';
 
 function UploadRow({ upload, onRetry, onCancel }) {
   const { t } = useTranslation();
-  const { file, progress, error } = upload;
+  const { file, error } = upload;
   const canRetry = error && !error.isRefusal;
   return (
     <FileRow
       file={file}
       role={error ? 'alert' : undefined}
       tone={error ? 'error' : 'text'}
-      detail={error?.message ?? t('media.upload.percent', { percent: Math.round(progress * 100) })}
+      detail={error?.message ?? describeUpload(upload)}
       trailing={
         <View style={styles.actions}>
           {canRetry ? (

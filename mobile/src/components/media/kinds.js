@@ -34,3 +34,7 @@ export function openingLabel({ kind, name, durationSec }) {
   const key = isVisual({ kind }) ? kind : 'document';
   return t(`media.open.${key}`, { name, duration: formatLength(durationSec) });
 }
+
+export function describeUpload({ progress = 0 }) {
+  return t('media.upload.percent', { percent: Math.round(progress * 100) });
+}
