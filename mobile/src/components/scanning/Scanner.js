@@ -7,6 +7,7 @@ import { OnScreenContext } from '../../hooks/useQuery';
 import { useColors } from '../../theme/useColors';
 import { createReadLatch } from '../../utils/readLatch';
 import { Hint } from '../ui/Hint';
+import { PermissionHelp } from '../ui/PermissionHelp';
 import { Text } from '../ui/Text';
 
 /** `status` is `opening`, `open`, `denied` or `failed`. */
@@ -46,8 +47,13 @@ export function Scanner({ facing = 'back', hint, reason, onScan }) {
   const [isNewRead] = useState(createReadLatch);
 
   if (status === 'denied') {
-    const action = { label: t('actions.retry'), onPress: retry };
-    return <Hint message={reason ?? t('scanning.cameraNeed')} action={action} />;
+    return (
+      <PermissionHelp
+        permission="camera"
+        reason={reason ?? t('scanning.cameraNeed')}
+        onRetry={retry}
+      />
+    );
   }
   if (status === 'failed') {
     const action = { label: t('actions.retry'), onPress: retry };
