@@ -13,3 +13,16 @@ export async function ensureDepartments({ db }, names) {
   const ids = new Map(departments.map(({ id, foldedName }) => [foldedName, id]));
   return (name) => ids.get(fold(name));
 }
+
+/** `spell(name)` is how a department is written on record, or else how it was first met. */
+export async function departmentSpellings({ db }) {
+  const departments = await db.selectFrom('departments').select(['name', 'foldedName']).execute();
+  const names = new Map(departments.map(({ name, foldedName }) => [foldedName, name]));
+  return {
+    has: (name) => names.has(fold(name)),
+    spell(name) {
+      const key = fold(name);
+      return names.get(key) ?? names.set(key, name).get(key);
+    },
+  };
+}

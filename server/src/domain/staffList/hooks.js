@@ -1,0 +1,3 @@
+import { peopleImport } from './peopleImport.js';
+
+export const imports = [peopleImport];
