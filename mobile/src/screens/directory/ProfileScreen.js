@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
+import { MessageButton } from '../../components/chat/MessageButton';
 import { Screen } from '../../components/layout/Screen';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
@@ -42,6 +43,7 @@ function Profile({ person }) {
       {person.active ? null : <Notice tone="neutral" message={t('directory.left')} />}
       {person.active && person.id !== me.id ? (
         <View style={styles.actions}>
+          <MessageButton personId={person.id} style={styles.action} />
           <Button
             kind="outlined"
             icon="phone-outline"

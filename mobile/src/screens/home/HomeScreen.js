@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RecentChats } from '../../components/chat/RecentChats';
 import { Tiles } from '../../components/home/Tiles';
 import { UpNext } from '../../components/home/UpNext';
 import { Screen } from '../../components/layout/Screen';
@@ -62,6 +63,7 @@ export function HomeScreen() {
           <Tiles destinations={desks} />
         </Section>
       ) : null}
+      <RecentChats />
       <Section title={t('home.services')}>
         <Tiles destinations={destinationsFor(me, 'service')} />
       </Section>

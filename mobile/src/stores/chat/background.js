@@ -2,6 +2,7 @@
 import './banners';
 import './drafts';
 import './outbox';
+import './seenMedia';
 import { serverNow } from '../account';
 import { useConversations } from './conversations';
 import { badgeShareOf } from './summary';

@@ -8,6 +8,7 @@ import {
 } from '../../api/chat';
 import { createQuery, isCatalog } from '../createQuery';
 import { conversationEvents } from './conversations';
+import { trackMedia } from './seenMedia';
 import { messageEvents } from './sync';
 import { withQuoteFrom } from './window';
 
@@ -65,7 +66,11 @@ export const pinsQuery = createMessageQuery({
 
 export const sharedMediaQuery = createMessageQuery({
   name: 'chat/media',
-  fetch: fetchSharedMedia,
+  async fetch(params) {
+    const page = await fetchSharedMedia(params);
+    trackMedia(page.items);
+    return page;
+  },
   refetchOn: { 'message.new': (message, params) => message.media && isAbout(message, params) },
 });
 

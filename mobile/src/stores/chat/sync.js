@@ -17,7 +17,7 @@ import { PAGE_SIZE, threadOf, withChanges, withPage } from './window';
 // Further behind than this, starting again from the end is quicker than catching up.
 const MOST_CHANGES_WHEN_OPEN = 2000;
 
-/** Emits `message` for each one that the server tells of, and `restarted` with a thread's id. */
+/** Emits each new or altered `message`, each `page` of history, and the id of a `restarted` thread. */
 export const messageEvents = createEmitter();
 
 // By conversation, while requests for it are under way: `{ queue, count, heard }`.
@@ -30,6 +30,7 @@ export function startThread(id) {
   const { viewers, isReady } = getThread(id) ?? {};
   const latest = lastMessage ? [lastMessage] : [];
   errands.delete(id);
+  messageEvents.emit('page', latest);
   putThread(id, { ...threadOf({ firstSeq, changeCount, latest }), viewers, isReady });
 }
 
@@ -118,6 +119,7 @@ export function loadPage(id, paramsOf, shouldJump = () => false) {
     apply((thread) =>
       page.firstSeq === thread.firstSeq ? withPage(thread, page, { jumps: shouldJump() }) : thread,
     );
+    messageEvents.emit('page', page.items);
     catchUp(id, known);
   });
 }

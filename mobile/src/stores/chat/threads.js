@@ -31,7 +31,8 @@ function lacksLatest({ latest, firstSeq }) {
 }
 
 function fillLatest(id) {
-  return loadPage(id, (thread) => lacksLatest(thread) && { before: thread.latest[0].seq });
+  const rest = ({ latest }) => ({ before: latest[0].seq, limit: PAGE_SIZE - latest.length });
+  return loadPage(id, (thread) => lacksLatest(thread) && rest(thread));
 }
 
 function loadBeyond(id, paramsOf) {
