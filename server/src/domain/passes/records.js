@@ -34,7 +34,7 @@ export async function updatePass({ db }, kind, pass, changes) {
 }
 
 /** Passes as people see them: with their status as of now, and the colleagues that they name. */
-export async function describePasses(context, passes) {
+async function describePasses(context, passes) {
   const ids = passes.flatMap((pass) => [pass.employeeId, pass.approverId, pass.hostId]);
   const people = await findEntries(context, ids.filter(Boolean));
   return passes.map((pass) => ({
