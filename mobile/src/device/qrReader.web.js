@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 
+// It must be the very version that barcode-detector was built with, so both are pinned.
 const { uri } = Asset.fromModule(require('zxing-wasm/reader/zxing_reader.wasm'));
 const OPTIONS = { overrides: { locateFile: () => uri } };
 
