@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { confirmDiscard } from '../../stores/overlays';
 import { Sheet } from '../ui/Sheet';
 import { SubmitButton } from './SubmitButton';
-import { confirmDiscard } from './confirmDiscard';
 
 /**
  * A Sheet for one `useServerForm`, which asks before it loses changes. `submit` holds the
