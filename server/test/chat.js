@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { storeSends } from '../src/domain/chat/send.js';
+
+const SENDS_AT_ONCE = 2000;
 
 export function startGroup(owner, others, name = 'Launch') {
   return owner.post('/conversations', { type: 'group', name, memberIds: others.map(idOf) });
@@ -20,6 +23,19 @@ export async function sayMany(person, chat, count, from = 1) {
     messages.push(await say(person, chat, `Message ${number}`));
   }
   return messages;
+}
+
+/** Stores `count` messages quickly and in order, each from `describe(number)` as `{ sender, text }`. */
+export async function writeHistory(company, chat, count, describe) {
+  for (let done = 0; done < count; done += SENDS_AT_ONCE) {
+    const sends = numbers(done + 1, Math.min(done + SENDS_AT_ONCE, count)).map((number) => ({
+      conversationId: chat.id,
+      clientId: randomUUID(),
+      kind: 'text',
+      ...describe(number),
+    }));
+    await company.transact((tx) => storeSends(tx, sends));
+  }
 }
 
 export async function historyOf(person, chat, query = 'limit=200') {

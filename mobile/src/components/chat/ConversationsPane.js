@@ -16,6 +16,7 @@ import { SearchField } from '../ui/SearchField';
 import { ConversationMenu } from './ConversationMenu';
 import { ConversationRow } from './ConversationRow';
 import { SearchResults } from './SearchResults';
+import { StrandedMessage } from './StrandedMessage';
 import { useListedConversations } from './useListedConversations';
 
 const PREFETCHED = 8;
@@ -136,6 +137,7 @@ export function ConversationsPane({ selectedId }) {
   return (
     <View style={[styles.pane, { backgroundColor: useColors().chatBar }]}>
       <Header tone="chatBar" showsOffline={!isBeside} {...header} />
+      <StrandedMessage />
       {isSearching ? (
         <SearchResults
           text={text}

@@ -25,6 +25,7 @@ function NewGroup({ onBack }) {
   return (
     <Screen
       title={t('chat.new.group')}
+      tone="chatBar"
       background="chatBar"
       leading={<IconButton icon="arrow-left" label={t('actions.back')} onPress={onBack} />}
       footer={
@@ -59,7 +60,7 @@ export function NewConversationScreen() {
   if (isGroup) return <NewGroup onBack={() => setGroup(false)} />;
 
   return (
-    <Screen title={t('chat.new.chat')} background="chatBar">
+    <Screen title={t('chat.new.chat')} tone="chatBar" background="chatBar">
       <PeoplePicker
         excludedIds={[me.id]}
         onPick={({ id }) => start({ type: 'direct', memberIds: [id] })}

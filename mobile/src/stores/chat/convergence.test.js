@@ -1,7 +1,13 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
-import { historyOf, numbers, say, startDirect, startGroup } from '../../../../server/test/chat.js';
+import {
+  historyOf,
+  numbers,
+  startDirect,
+  startGroup,
+  writeHistory,
+} from '../../../../server/test/chat.js';
 import { startCompany } from '../../../../server/test/startCompany.js';
 import { openChat } from '../../../test/openChat';
 
@@ -75,7 +81,7 @@ async function createWorld() {
   const company = await startCompany();
   const { ana, ben, cho, dee } = company;
   const chats = [await startGroup(ana, [ben, cho]), await startDirect(ana, ben)];
-  await Promise.all(numbers(1, 110).map(() => say(cho, chats[0], 'History')));
+  await writeHistory(company, chats[0], 110, () => ({ sender: cho, text: 'History' }));
   const devices = [];
   for (const [index, person] of [ana, ana, ben, cho, dee].entries()) {
     devices.push({ person, app: await openChat(company, person) });

@@ -9,6 +9,7 @@ import {
   startDirect,
   startGroup,
   textOf,
+  writeHistory,
 } from '../../../../server/test/chat.js';
 import { upload } from '../../../../server/test/media.js';
 import { startCompany } from '../../../../server/test/startCompany.js';
@@ -16,16 +17,14 @@ import { createFakeSocket } from '../../../test/fakeSocket';
 import { openApp } from '../../../test/openApp';
 import { openChat } from '../../../test/openChat';
 
-async function sayAtOnce(person, chat, count) {
-  for (let left = count; left > 0; left -= 50) {
-    await Promise.all(numbers(1, Math.min(left, 50)).map(() => say(person, chat, 'More')));
-  }
+function fill(company, chat, count) {
+  return writeHistory(company, chat, count, () => ({ sender: company.ben, text: 'More' }));
 }
 
 async function setUp(count, options) {
   const company = await startCompany();
   const chat = await startGroup(company.ben, [company.ana]);
-  await sayAtOnce(company.ben, chat, count);
+  await fill(company, chat, count);
   await company.ana.put(`/conversations/${chat.id}/read-marker`, {
     seq: options?.readSeq ?? count,
   });
@@ -35,9 +34,9 @@ async function setUp(count, options) {
 
 test('a reader who holds 1–10, misses 11–310 and hears 311 ends with no hole', async () => {
   const socket = createFakeSocket();
-  const { ben, chat, app, seqs } = await setUp(10, { openSocket: socket.openSocket });
+  const { company, ben, chat, app, seqs } = await setUp(10, { openSocket: socket.openSocket });
   await app.view(chat);
-  await sayAtOnce(ben, chat, 300);
+  await fill(company, chat, 300);
 
   socket.emit('message.new', await say(ben, chat, 'Live'));
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { numbers, say, searchAs, startDirect, textOf } from '../../../test/chat.js';
+import { numbers, say, searchAs, startDirect, textOf, writeHistory } from '../../../test/chat.js';
 import { upload } from '../../../test/media.js';
 import { startCompany } from '../../../test/startCompany.js';
 
@@ -59,17 +59,16 @@ test('a document is found by its name', async () => {
 });
 
 test('the job indexes a long backlog, so that a search need not', async () => {
-  const { ana, ben, runJobs, transact } = await startCompany();
+  const company = await startCompany();
+  const { ana, ben, runJobs, transact } = company;
   const chat = await startDirect(ana, ben);
-  for (const round of numbers(1, 11)) {
-    await Promise.all(numbers(1, 50).map((n) => say(ana, chat, `Note r${round}n${n}x`)));
-  }
+  await writeHistory(company, chat, 1200, (n) => ({ sender: ana, text: `Note ${n}x` }));
 
   await runJobs();
 
   const indexed = await transact(({ db }) =>
     db.selectFrom('messageTerms').select('terms').execute(),
   );
-  expect(indexed).toHaveLength(550);
-  expect(await searchAs(ben, 'r11n50x')).toEqual(['Note r11n50x']);
+  expect(indexed).toHaveLength(1200);
+  expect(await searchAs(ben, '1200x')).toEqual(['Note 1200x']);
 });
