@@ -1,9 +1,17 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider, configureFonts } from 'react-native-paper';
 import { darkColors, lightColors } from './colors';
 import { FAMILIES } from './type';
+
+// Paper's own icon is an image with no name, which screen readers stop at.
+const PAPER_SETTINGS = {
+  icon: ({ name, size, color }) => (
+    <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />
+  ),
+};
 
 const baseFonts = configureFonts({
   config: { fontFamily: FAMILIES.regular, fontWeight: 'normal', letterSpacing: 0 },
@@ -55,7 +63,7 @@ const dark = libraryThemes(MD3DarkTheme, DarkTheme, darkColors);
 export function Themed({ children }) {
   const { paper, navigation } = useColorScheme() === 'dark' ? dark : light;
   return (
-    <PaperProvider theme={paper}>
+    <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
       <ThemeProvider value={navigation}>{children}</ThemeProvider>
       <StatusBar style="auto" />
     </PaperProvider>

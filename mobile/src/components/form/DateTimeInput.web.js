@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { FAMILIES } from '../../theme/type';
 import { useColors } from '../../theme/useColors';
 import { Input } from './Input';
@@ -21,17 +22,20 @@ export function DateTimeInput({ mode, label, value, onChange, hasError, minuteSt
       // The browser always draws its own placeholder, so the label must stay raised.
       value={value || ' '}
       error={hasError}
-      render={({ onFocus, onBlur }) => (
-        <input
-          type={mode}
-          aria-label={label}
-          value={value}
-          step={mode === 'time' ? minuteStep * 60 : undefined}
-          onChange={(event) => onChange(event.target.value)}
-          onFocus={onFocus}
-          onBlur={onBlur}
-          style={{ ...BOX, color }}
-        />
+      render={({ onFocus, onBlur, onLayout }) => (
+        // Paper cuts the label short until it knows the field's width.
+        <View onLayout={onLayout}>
+          <input
+            type={mode}
+            aria-label={label}
+            value={value}
+            step={mode === 'time' ? minuteStep * 60 : undefined}
+            onChange={(event) => onChange(event.target.value)}
+            onFocus={onFocus}
+            onBlur={onBlur}
+            style={{ ...BOX, color }}
+          />
+        </View>
       )}
     />
   );
