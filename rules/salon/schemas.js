@@ -10,6 +10,7 @@ import {
   wholeNumber,
 } from '../common/fields.js';
 import { SERVICES } from './booking.js';
+import { MAX_BREAKS } from './template.js';
 
 export const service = z.enum(SERVICES, 'Choose salon or relaxation');
 
@@ -71,7 +72,7 @@ const pause = z
 
 export const templateInput = z.object({
   days: z.array(openingHours).length(7, 'Give seven days, Monday first'),
-  breaks: z.array(pause).max(6, 'A day can have up to 6 breaks').default([]),
+  breaks: z.array(pause).max(MAX_BREAKS, `A day can have up to ${MAX_BREAKS} breaks`).default([]),
   slotMinutes: wholeNumber('Slot length', 10, 240),
   capacity,
 });

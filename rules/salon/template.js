@@ -1,5 +1,7 @@
 import { MINUTE, after, overlaps } from '../common/durations.js';
 
+export const MAX_BREAKS = 6;
+
 function slotsOfDay({ breaks, slotMinutes }, { opensAt, closesAt }, at) {
   const pauses = breaks.map(({ start, end }) => ({ start: at(start), end: at(end) }));
   const closing = at(closesAt);

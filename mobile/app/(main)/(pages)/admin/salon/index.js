@@ -1,0 +1,1 @@
+export { ServiceSetUpScreen as default } from '../../../../../src/screens/salonAdmin/ServiceSetUpScreen';

@@ -1,0 +1,1 @@
+export { ServiceUsageScreen as default } from '../../../../../src/screens/salonAdmin/ServiceUsageScreen';

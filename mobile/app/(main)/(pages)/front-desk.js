@@ -1,0 +1,1 @@
+export { FrontDeskScreen as default } from '../../../src/screens/frontDesk/FrontDeskScreen';
