@@ -61,7 +61,7 @@ async function postForm(url, form, { onProgress, signal, ...options } = {}) {
 
 /** Posts a picked file as the multipart field `file`. */
 export async function postFile(url, file, options) {
-  return postForm(url, await formOf({ file }), options);
+  return postForm(url, await formOf({ file }, { name: file.name }), options);
 }
 
 /** Takes `onProgress(share)` and `signal`. With `isPrivate`, no copy of a picture is cached. */
