@@ -2,6 +2,7 @@ import { readFile, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+import { copyPdfjs } from './pdfViewer.js';
 import { ROOT, run } from './run.js';
 
 const EXPORTED = join(ROOT, 'mobile/dist');
@@ -25,6 +26,7 @@ export async function buildWebApp() {
     cwd: join(ROOT, 'mobile'),
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', WEB_BASE_URL: '/app' },
   });
+  await copyPdfjs(EXPORTED);
   const files = (await readdir(EXPORTED, { recursive: true })).map((path) =>
     path.replaceAll(sep, '/'),
   );

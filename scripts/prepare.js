@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildWebApp } from './buildWebApp.js';
+import { PDF_DRAWING, buildPhonePdfPage } from './pdfViewer.js';
 import { ROOT, run } from './run.js';
 
 const INSTALL = { stamp: 'node_modules/.installed', sources: ['package-lock.json', 'patches'] };
@@ -21,7 +22,12 @@ const WEB_APP = {
     ].map((name) => `mobile/${name}`),
     'rules',
     'scripts/buildWebApp.js',
+    'scripts/pdfViewer.js',
   ],
+};
+const PDF_PAGE = {
+  stamp: 'mobile/generated/.built',
+  sources: [...INSTALL.sources, PDF_DRAWING, 'scripts/pdfViewer.js'],
 };
 
 function filesUnder(path) {
@@ -55,4 +61,5 @@ if (event === 'prepare' && ['ci', 'install'].includes(command)) {
   });
 }
 
+await refresh(PDF_PAGE, buildPhonePdfPage);
 if (command !== 'ci') await refresh(WEB_APP, buildWebApp);

@@ -15,3 +15,7 @@ export function deleteSession(token) {
 export function fetchMe() {
   return http.get('/me');
 }
+
+export function saveProfile(changes, options) {
+  return http.patch('/me', changes, options);
+}

@@ -38,6 +38,11 @@ export async function readKeptDownload(mediaKey, source) {
   return file.base64();
 }
 
+export async function keepOnlyDownloads(mediaKeys) {
+  const folder = new Directory(Paths.document, KEPT);
+  if (folder.exists) deleteAll(...folder.list().filter(({ name }) => !mediaKeys.includes(name)));
+}
+
 export async function forgetDownload(mediaKey) {
   deleteAll(
     new Directory(Paths.cache, DOWNLOADS, mediaKey),

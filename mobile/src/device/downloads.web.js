@@ -1,4 +1,4 @@
-import { clear, createStore, del, get, set } from 'idb-keyval';
+import { clear, createStore, del, delMany, get, keys, set } from 'idb-keyval';
 import { saveFile } from './saveFile';
 
 const store = createStore('kept-files', 'files');
@@ -22,6 +22,13 @@ export async function readKeptDownload(mediaKey, source) {
   const bytes = await (await fetchBlob(source)).arrayBuffer();
   if (wipeCount === wipesBefore) await set(mediaKey, bytes, store).catch(() => {});
   return bytes;
+}
+
+export async function keepOnlyDownloads(mediaKeys) {
+  await delMany(
+    (await keys(store)).filter((key) => !mediaKeys.includes(key)),
+    store,
+  );
 }
 
 export function forgetDownload(mediaKey) {

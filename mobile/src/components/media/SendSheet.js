@@ -2,7 +2,7 @@ import { MAX_TEXT_LENGTH } from '@companion/rules/chat/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
-import { confirm } from '../../stores/overlays';
+import { confirmDiscard } from '../../stores/overlays';
 import { useColors } from '../../theme/useColors';
 import { Input } from '../form/Input';
 import { Button } from '../ui/Button';
@@ -41,14 +41,7 @@ export function SendSheet({ items, onChange, onSend }) {
 
   async function close() {
     const hasTyped = items.some(({ caption }) => caption.trim());
-    const question = {
-      title: t('media.attach.discardTitle'),
-      message: t('media.attach.discardMessage'),
-      confirmLabel: t('forms.discard'),
-      cancelLabel: t('forms.keepEditing'),
-      destructive: true,
-    };
-    if (!hasTyped || (await confirm(question))) onChange([]);
+    if (!hasTyped || (await confirmDiscard())) onChange([]);
   }
 
   const footer = (

@@ -1,4 +1,5 @@
 import { NOTIFYING_MODULES } from '@companion/rules/notifications/modules';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setModuleNotifications } from '../../api/notifications';
@@ -7,6 +8,7 @@ import { PersonRow } from '../../components/directory/PersonRow';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { Row } from '../../components/ui/Row';
 import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { systemAlerts } from '../../device/systemAlerts';
@@ -40,13 +42,22 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   const me = useMe();
   const signOut = useSignOut();
+  const isEmployee = me.roles.includes('employee');
 
   return (
     <Screen scroll>
       <Card flush>
         <PersonRow person={me} />
+        {isEmployee ? (
+          <Row
+            icon="account-edit-outline"
+            title={t('settings.editProfile')}
+            detail={me.deskLocation}
+            onPress={() => router.push('/settings/profile')}
+          />
+        ) : null}
       </Card>
-      {me.roles.includes('employee') ? (
+      {isEmployee ? (
         <Section title={t('settings.notifications')} note={t('settings.notificationsNote')}>
           <Card flush>
             {NOTIFYING_MODULES.map((module) => (

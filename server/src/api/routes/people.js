@@ -1,7 +1,9 @@
 import { FLAGS } from '@companion/rules/office/flags';
+import { profileInput } from '@companion/rules/people/profile';
 import { ROLES } from '@companion/rules/people/roles';
 import { z } from 'zod';
 import { deactivate } from '../../domain/leavers/deactivate.js';
+import { editProfile } from '../../domain/me/editProfile.js';
 import { readMe } from '../../domain/me/profile.js';
 import { readEntry, searchDirectory } from '../../domain/people/directory.js';
 import { ANY_ACCOUNT, route } from '../route.js';
@@ -12,6 +14,7 @@ const me = directoryEntry.extend({
   email: z.string(),
   authSubject: z.string().nullable(),
   deskLocation: z.string(),
+  avatarKey: z.string().nullable(),
   roles: z.array(z.enum(ROLES)),
   flags: z.record(z.enum(FLAGS), z.boolean()),
   office,
@@ -24,6 +27,11 @@ export const routes = [
     'GET /me',
     { summary: 'One’s own profile, flags and office', roles: ANY_ACCOUNT, returns: me },
     ({ context }) => readMe(context),
+  ),
+  route(
+    'PATCH /me',
+    { summary: 'Change one’s own desk or photo', body: profileInput, returns: me },
+    ({ context, body }) => editProfile(context, body),
   ),
   route(
     'GET /employees',

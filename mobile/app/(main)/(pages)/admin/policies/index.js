@@ -1,0 +1,1 @@
+export { AdminPoliciesScreen as default } from '../../../../../src/screens/policies/AdminPoliciesScreen';
