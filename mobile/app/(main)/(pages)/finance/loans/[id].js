@@ -1,0 +1,1 @@
+export { ServicingScreen as default } from '../../../../../src/screens/finance/ServicingScreen';

@@ -1,0 +1,1 @@
+export { AllLoansScreen as default } from '../../../../../src/screens/finance/AllLoansScreen';

@@ -1,0 +1,1 @@
+export { PayrollMonthsScreen as default } from '../../../../../src/screens/finance/PayrollMonthsScreen';

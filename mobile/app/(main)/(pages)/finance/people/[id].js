@@ -1,0 +1,1 @@
+export { PayProfileScreen as default } from '../../../../../src/screens/finance/PayProfileScreen';

@@ -1,0 +1,1 @@
+export { PayProfilesScreen as default } from '../../../../../src/screens/finance/PayProfilesScreen';

@@ -1,0 +1,1 @@
+export { PastRequestsScreen as default } from '../../../../../src/screens/finance/PastRequestsScreen';

@@ -1,0 +1,1 @@
+export { LoanSettingsScreen as default } from '../../../../src/screens/finance/LoanSettingsScreen';
