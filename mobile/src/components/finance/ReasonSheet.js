@@ -15,7 +15,12 @@ export function ReasonSheet({ title, note, send, onClose }) {
     onDone: onClose,
   });
   return (
-    <FormSheet form={form} title={title} submitLabel={title} destructive onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={title}
+      submit={{ label: title, destructive: true }}
+      onClose={onClose}
+    >
       {note ? <Text variant="detail">{note}</Text> : null}
       <TextField
         form={form}

@@ -19,8 +19,7 @@ export function RejectionSheet({ request, onClose }) {
     <FormSheet
       form={form}
       title={t('finance.request.rejectTitle')}
-      submitLabel={t('finance.reject')}
-      destructive
+      submit={{ label: t('finance.reject'), destructive: true }}
       onClose={onClose}
     >
       <TextField

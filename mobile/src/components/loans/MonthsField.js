@@ -48,5 +48,5 @@ export function MonthsField({ form, offer }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: 4 },
   field: { flex: 1 },
-  step: { marginTop: 6 },
+  step: { marginTop: 12 },
 });

@@ -101,7 +101,8 @@ export function RequestForm({ offer, firstMonth, consentText, start, knownFiles 
         known={knownFiles}
         withPhotos
       />
-      <SwitchField form={form} name="consent" label={t('loans.form.consent')} note={consentText} />
+      <Text variant="detail">{consentText}</Text>
+      <SwitchField form={form} name="consent" label={t('loans.form.consent')} />
     </FormScreen>
   );
 }

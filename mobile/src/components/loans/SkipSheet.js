@@ -29,7 +29,7 @@ export function SkipSheet({ loan, onClose }) {
     <FormSheet
       form={form}
       title={t('loans.skip.ask')}
-      submitLabel={t('loans.form.send')}
+      submit={{ label: t('loans.form.send') }}
       onClose={onClose}
     >
       <ChoiceField

@@ -29,7 +29,10 @@ function decisionSteps(request) {
     approved: { key: 'awaitingPayout', mark: 'current' },
     cancelled: { key: 'cancelled', mark: 'stopped', comment },
   }[loanStatus];
-  return [{ key: 'approved', mark: 'done', at, by }, payout ?? { key: 'paidOut', mark: 'done' }];
+  return [
+    { key: 'approved', mark: 'done', at, by },
+    payout ?? { key: 'paidOut', mark: 'done', day: request.paidOn },
+  ];
 }
 
 function stepsOf(request) {
@@ -48,7 +51,7 @@ function stepsOf(request) {
 
 export function Timeline({ request }) {
   const { t } = useTranslation();
-  const { dayAndTime } = useOffice();
+  const { dayAndTime, dayName } = useOffice();
   const line = { backgroundColor: useColors().border };
   const steps = stepsOf(request);
 
@@ -59,7 +62,7 @@ export function Timeline({ request }) {
       aria-live="polite"
       style={styles.steps}
     >
-      {steps.map(({ key, mark, at, by, comment }, index) => {
+      {steps.map(({ key, mark, at, day, by, comment }, index) => {
         const isLast = index === steps.length - 1;
         return (
           <View key={key} role="listitem" style={styles.step}>
@@ -71,9 +74,9 @@ export function Timeline({ request }) {
               <Text weight="medium" tone={mark === 'ahead' ? 'quiet' : 'text'}>
                 {t(`loans.timeline.${key}`)}
               </Text>
-              {at ? (
+              {at || day ? (
                 <Text variant="caption" tone="quiet">
-                  {joined(dayAndTime(at), by?.name)}
+                  {joined(at ? dayAndTime(at) : dayName(day), by?.name)}
                 </Text>
               ) : null}
               {comment ? (

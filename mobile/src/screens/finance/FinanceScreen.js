@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoanList } from '../../components/finance/LoanList';
-import { ManageLinks } from '../../components/finance/ManageLinks';
 import { RequestList } from '../../components/finance/RequestList';
 import { SkipList } from '../../components/finance/SkipList';
 import { Screen } from '../../components/layout/Screen';
@@ -13,7 +12,7 @@ import { Text } from '../../components/ui/Text';
 import { useQuery } from '../../hooks/useQuery';
 import { productsQuery, waitingQuery } from '../../stores/finance';
 
-const TABS = ['requests', 'payouts', 'skips', 'manage'];
+const TABS = ['requests', 'payouts', 'skips'];
 
 function SetUpCard() {
   const { t } = useTranslation();
@@ -47,11 +46,20 @@ export function FinanceScreen() {
     ),
     payouts: <LoanList status="approved" emptyMessage={t('finance.queue.noPayouts')} />,
     skips: <SkipList />,
-    manage: <ManageLinks counts={counts} />,
   };
 
   return (
-    <Screen scroll={tab === 'manage'} under={<Tabs options={tabs} value={tab} onChange={setTab} />}>
+    <Screen
+      actions={
+        <Button
+          kind="text"
+          icon="view-grid-outline"
+          label={t('finance.manage')}
+          onPress={() => router.push('/finance/manage')}
+        />
+      }
+      under={<Tabs options={tabs} value={tab} onChange={setTab} />}
+    >
       {views[tab]}
     </Screen>
   );

@@ -36,6 +36,7 @@ export const loanRequest = z.object({
   decidedAt: dateTime.nullable(),
   comment: z.string().nullable(),
   suggestion: z.object({ amount: z.int(), months: z.int() }).nullable(),
+  paidOn: z.string().nullable(),
   loanId: z.string().nullable(),
   loanStatus: z.enum(LOAN_STATUSES).nullable(),
 });

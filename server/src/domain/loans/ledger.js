@@ -1,5 +1,5 @@
 import { totalOf } from '@companion/rules/loans/schedule';
-import { forAll, insertAll } from '../../infra/db/bulk.js';
+import { forAll, insertAll, upsertAll } from '../../infra/db/bulk.js';
 import { newId } from '../../infra/ids.js';
 import { notFound } from '../../infra/refusal.js';
 
@@ -39,11 +39,7 @@ function toRow(loan) {
 
 /** Writes whole loans, new or changed. A balance changes only through `post`. */
 export function saveLoans({ db }, loans) {
-  const changes = (eb) =>
-    Object.fromEntries(CHANGING_FIELDS.map((name) => [name, eb.ref(`excluded.${name}`)]));
-  return insertAll(db, 'loans', loans.map(toRow), (query) =>
-    query.onConflict((clash) => clash.column('id').doUpdateSet(changes)),
-  );
+  return upsertAll(db, 'loans', loans.map(toRow), 'id', CHANGING_FIELDS);
 }
 
 async function lastPositions({ db }, loanIds) {

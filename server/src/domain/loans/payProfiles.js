@@ -1,10 +1,8 @@
-import { forAll, insertAll } from '../../infra/db/bulk.js';
+import { forAll, upsertAll } from '../../infra/db/bulk.js';
 import { audit } from '../audit/entries.js';
 import { lockCurrency } from '../office/office.js';
 import { readEntry } from '../people/directory.js';
 import { announce, changeLoans, lockLoans, refuseOwn } from './changes.js';
-
-const FIELDS = ['netPay', 'hireDate', 'contractEnd', 'onHold'];
 
 export async function findPayProfiles({ db }, employeeIds) {
   const rows = await forAll(employeeIds, (chunk) =>
@@ -29,11 +27,7 @@ export async function savePayProfiles(tx, profiles) {
     contractEnd: contractEnd ?? null,
     onHold: onHold ?? false,
   }));
-  const replace = (eb) =>
-    Object.fromEntries(FIELDS.map((name) => [name, eb.ref(`excluded.${name}`)]));
-  await insertAll(tx.db, 'payProfiles', rows, (query) =>
-    query.onConflict((clash) => clash.column('employeeId').doUpdateSet(replace)),
-  );
+  await upsertAll(tx.db, 'payProfiles', rows, 'employeeId');
   announce(
     tx,
     rows.map((row) => row.employeeId),

@@ -1,4 +1,5 @@
 import { fold } from '@companion/rules/common/fold';
+import { upsertAll } from '../../infra/db/bulk.js';
 import { newId } from '../../infra/ids.js';
 import { conflict, notFound } from '../../infra/refusal.js';
 import { audit } from '../audit/entries.js';
@@ -23,12 +24,7 @@ export function saveProduct(context, rules, id) {
     }
 
     const saved = { id: id ?? newId(), version: (current?.version ?? 0) + 1 };
-    const row = { ...saved, rules: JSON.stringify(rules) };
-    await tx.db
-      .insertInto('loanProducts')
-      .values(row)
-      .onConflict((clash) => clash.column('id').doUpdateSet(row))
-      .execute();
+    await upsertAll(tx.db, 'loanProducts', [{ ...saved, rules: JSON.stringify(rules) }], 'id');
     await audit(tx, current ? 'loanProduct.changed' : 'loanProduct.added', saved.id);
     announceOffers(tx);
     return { ...rules, ...saved };

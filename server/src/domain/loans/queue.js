@@ -1,5 +1,6 @@
 import { monthlyBudget, offerFor, problemWith } from '@companion/rules/loans/eligibility';
 import { peakOf, totalOf } from '@companion/rules/loans/schedule';
+import { newestFirst, oldestFirst } from '../../infra/db/paging.js';
 import { findEntries } from '../people/directory.js';
 import { loansWithPeople, withEmployees } from './loans.js';
 import { amountFormatter, findStandings } from './offers.js';
@@ -47,17 +48,16 @@ async function forFinance(context, requests) {
 }
 
 /** What waits comes oldest first; what is decided, newest first. */
-export async function listRequests(context, { status, cursor, limit }) {
+export async function listRequests(context, { status, ...page }) {
   const isQueue = status === 'submitted';
-  const rows = await selectRequests(context)
-    .where('loanRequests.status', '=', status)
-    .$if(Boolean(cursor), (rest) => rest.where('loanRequests.id', isQueue ? '>' : '<', cursor))
-    .orderBy('loanRequests.id', isQueue ? 'asc' : 'desc')
-    .limit(limit + 1)
-    .execute();
-  const items = await forFinance(context, rows.slice(0, limit).map(describeRequest));
+  const query = selectRequests(context).where('loanRequests.status', '=', status);
+  const { items, nextCursor } = await (isQueue ? oldestFirst : newestFirst)(
+    query,
+    'loanRequests.id',
+    page,
+  );
   if (isQueue && items.length > 0) await auditLookAtPay(context, 'queue');
-  return { items, nextCursor: rows.length > limit ? items.at(-1).id : undefined };
+  return { items: await forFinance(context, items.map(describeRequest)), nextCursor };
 }
 
 export async function reviewRequest(context, id) {

@@ -15,7 +15,17 @@ export function selectRequests({ db }) {
     .selectFrom('loanRequests')
     .leftJoin('loans', 'loans.requestId', 'loanRequests.id')
     .selectAll('loanRequests')
-    .select(['loans.id as loanId', 'loans.status as loanStatus']);
+    .select(['loans.id as loanId', 'loans.status as loanStatus'])
+    .select((eb) =>
+      eb
+        .selectFrom('loanEntries')
+        .select('date')
+        .whereRef('loanEntries.loanId', '=', 'loans.id')
+        .where('kind', '=', 'payout')
+        .orderBy('position', 'desc')
+        .limit(1)
+        .as('lastPayoutOn'),
+    );
 }
 
 export function describeRequest(row) {
@@ -27,6 +37,7 @@ export function describeRequest(row) {
     terms: termsOf(product),
     instalments,
     consentText: text,
+    paidOn: ['approved', 'cancelled'].includes(row.loanStatus) ? null : row.lastPayoutOn,
     needsSecondApproval: threshold !== null && row.amount > threshold,
   };
 }

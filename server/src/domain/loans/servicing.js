@@ -96,7 +96,9 @@ export function cancelLoan(context, id, { reason }) {
 export function recordRepayment(context, id, { amount, date, reference }) {
   const step = { action: 'loan.repaid', status: 'active' };
   return serviceLoan(context, id, step, async (tx, loan) => {
-    const lent = (await entriesOf(tx, id)).findLast(({ kind }) => /^(payout|opening)$/.test(kind));
+    const lent = (await entriesOf(tx, id)).findLast(({ kind }) =>
+      ['payout', 'opening'].includes(kind),
+    );
     await checkDate(tx, date, lent.date, 'The date cannot be before the loan began');
 
     // Payroll will take the exported row regardless, so it must not be repaid here as well.
