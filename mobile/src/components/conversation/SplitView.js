@@ -3,15 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../theme/useColors';
 import { WallpaperNote } from './WallpaperNote';
 
-/** The list of chats beside the open one, or beside an invitation to open one. */
+/** The `list` of chats, where there is room for it, beside the open one, or beside an invitation to open one. */
 export function SplitView({ list, children }) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
     <View style={styles.split}>
-      <View style={[styles.list, { backgroundColor: colors.chatBar, borderColor: colors.border }]}>
-        {list}
-      </View>
+      {list ? (
+        <View
+          style={[styles.list, { backgroundColor: colors.chatBar, borderColor: colors.border }]}
+        >
+          {list}
+        </View>
+      ) : null}
       {children ?? (
         <View style={[styles.vacant, { backgroundColor: colors.wallpaper }]}>
           <WallpaperNote text={t('conversation.choose')} />

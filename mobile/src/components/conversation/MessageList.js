@@ -1,0 +1,139 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useCallback, useDeferredValue, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import { hasMouse } from '../../device/desktop';
+import { useMe } from '../../stores/account';
+import { useQueued } from '../../stores/chat/outbox';
+import { loadNewer, loadOlder } from '../../stores/chat/threads';
+import { useIsWide } from '../../theme/useIsWide';
+import { FloatingDay } from './FloatingDay';
+import { ListButtons } from './ListButtons';
+import { DayPill, SystemLine, UnreadDivider } from './Markers';
+import { BubbleRow } from './BubbleRow';
+import { PagingEdge } from './PagingEdge';
+import { WallpaperNote } from './WallpaperNote';
+import { UNREAD_KEY, buildRows } from './rows';
+import { SEEN, useReading } from './useReading';
+import { useOpenConversation } from './viewState';
+
+const FOLLOW_THE_END = { animated: false };
+const SCREENS_AHEAD = 1.5;
+
+function keyOfRow(row) {
+  return row.key;
+}
+
+function startOf(rows, { seq, unread }) {
+  const index = rows.findIndex((row) =>
+    seq ? row.message?.seq >= seq : unread && row.key === UNREAD_KEY,
+  );
+  if (index < 0) return { initialScrollAtEnd: true };
+  const position = seq
+    ? { viewPosition: 0.4, viewPositionFallback: 'start' }
+    : { viewPosition: 0, viewOffset: 48 };
+  return { initialScrollIndex: { index, ...position } };
+}
+
+function useRows({ id, othersReadSeq }, { messages, hasOlder, hasNewer }) {
+  const unread = useStore(useOpenConversation().timeline.store, (state) => state.unread);
+  const queued = useQueued(id);
+  const myId = useMe().id;
+  return useMemo(() => {
+    const shown = hasNewer ? messages : [...messages, ...queued];
+    return buildRows(shown, { myId, hasOlder, othersReadSeq, unread });
+  }, [messages, queued, myId, hasOlder, hasNewer, othersReadSeq, unread]);
+}
+
+function useRowRenderer(isGroup) {
+  const swipes = !useIsWide() || !hasMouse;
+  return useCallback(
+    ({ item: { type, key: _key, ...row } }) => {
+      if (type === 'day') return <DayPill time={row.time} />;
+      if (type === 'unread') return <UnreadDivider />;
+      if (type === 'system') return <SystemLine message={row.message} />;
+      return <BubbleRow {...row} isGroup={isGroup} swipes={swipes} />;
+    },
+    [isGroup, swipes],
+  );
+}
+
+export function MessageList({ conversation, thread, placement }) {
+  const { t } = useTranslation();
+  const { timeline, view } = useOpenConversation();
+  const { id } = conversation;
+  const { hasOlder, hasNewer } = thread;
+  const rows = useRows(conversation, thread);
+  const renderRow = useRowRenderer(conversation.type === 'group');
+  const noteSeen = useReading(conversation, thread);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- only a new placement moves the start
+  const start = useMemo(() => startOf(rows, placement), [placement]);
+  // A render late, or the last page to load would be taken for new messages and scrolled past.
+  const hadNewer = useDeferredValue(hasNewer);
+  const floatingDay = useRef(null);
+  const browsed = useRef(null);
+
+  function noteBrowsing() {
+    browsed.current = placement;
+    if (view.getState().highlight) view.setState({ highlight: null });
+  }
+
+  function nameTheDay({ item }) {
+    const isBrowsing = browsed.current === placement;
+    if (isBrowsing && !timeline.listRef.current.getState().isFollowingEnd)
+      floatingDay.current.show(item);
+  }
+
+  function edge(load) {
+    return <PagingEdge hasFailed={Boolean(thread.error)} onRetry={() => load(id)} />;
+  }
+
+  return (
+    <View role="region" aria-label={t('conversation.list.label')} style={styles.fill}>
+      <LegendList
+        key={placement.key}
+        ref={timeline.listRef}
+        data={rows}
+        keyExtractor={keyOfRow}
+        itemsAreEqual={shallow}
+        renderItem={renderRow}
+        extraData={renderRow}
+        recycleItems={false}
+        estimatedItemSize={56}
+        {...start}
+        alignItemsAtEnd
+        maintainVisibleContentPosition
+        maintainScrollAtEnd={!hasNewer && !hadNewer && FOLLOW_THE_END}
+        onStartReached={() => hasOlder && loadOlder(id)}
+        onStartReachedThreshold={SCREENS_AHEAD}
+        onEndReached={() => hasNewer && loadNewer(id)}
+        onEndReachedThreshold={SCREENS_AHEAD}
+        viewabilityConfig={SEEN}
+        onViewableItemsChanged={noteSeen}
+        onUserScroll={noteBrowsing}
+        onFirstVisibleItemChanged={nameTheDay}
+        ListHeaderComponent={hasOlder ? edge(loadOlder) : null}
+        ListFooterComponent={hasNewer ? edge(loadNewer) : null}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        style={styles.fill}
+        contentContainerStyle={styles.content}
+      />
+      {rows.length === 0 ? (
+        <View style={[StyleSheet.absoluteFill, styles.empty]}>
+          <WallpaperNote text={t('conversation.empty')} />
+        </View>
+      ) : null}
+      <FloatingDay ref={floatingDay} />
+      <ListButtons unreadCount={conversation.unreadCount} hasNewer={hasNewer} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { paddingBottom: 8 },
+  empty: { justifyContent: 'center' },
+});

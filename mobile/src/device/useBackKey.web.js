@@ -1,0 +1,1 @@
+export { useEscapeKey as useBackKey } from './useEscapeKey';
