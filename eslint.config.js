@@ -47,7 +47,10 @@ export default [
     plugins: { 'import-x': importX },
     settings: {
       'import-x/resolver-next': [
-        createNodeResolver({ conditionNames: ['import', 'require', 'node', 'default'] }),
+        createNodeResolver({
+          conditionNames: ['import', 'require', 'node', 'default'],
+          extensions: ['.js', '.mjs', '.json', '.tsx'],
+        }),
       ],
       'import-x/ignore': ['node_modules', '\\.json$'],
     },

@@ -9,5 +9,7 @@ export const homeQuery = createQuery({
     'notification.new': true,
     'notification.changed': true,
     'me.changed': true,
+    'announcement.published': true,
+    'survey.published': true,
   },
 });

@@ -9,6 +9,7 @@ import { LunchButton } from '../../components/lunch/LunchButton';
 import { IconButton } from '../../components/ui/IconButton';
 import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
+import { LatestAnnouncements } from '../../components/updates/LatestAnnouncements';
 import { useNow } from '../../hooks/useNow';
 import { useOffice } from '../../hooks/useOffice';
 import { destinationsFor } from '../../navigation/destinations';
@@ -64,6 +65,7 @@ export function HomeScreen() {
         </Section>
       ) : null}
       <RecentChats />
+      <LatestAnnouncements />
       <Section title={t('home.services')}>
         <Tiles destinations={destinationsFor(me, 'service')} />
       </Section>

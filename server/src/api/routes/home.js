@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { summariseHome } from '../../domain/home/summary.js';
 import { route } from '../route.js';
 import { dateTime } from '../shapes/common.js';
+import { announcementSummary } from '../shapes/updates.js';
 
 const appointment = z.object({
   id: z.string(),
@@ -17,10 +18,11 @@ export const routes = [
   route(
     'GET /home',
     {
-      summary: 'Counts for tiles and badges, and one’s bookings that have not ended',
+      summary: 'Counts for tiles, one’s bookings that have not ended, and the latest announcements',
       returns: z.object({
         counts: z.record(z.string(), z.number()),
         appointments: z.array(appointment),
+        announcements: z.array(announcementSummary),
       }),
     },
     ({ context }) => summariseHome(context),

@@ -1,0 +1,1 @@
+export { AnnouncementFormScreen as default } from '../../../../../src/screens/updates/AnnouncementFormScreen';

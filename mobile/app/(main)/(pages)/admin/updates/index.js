@@ -1,0 +1,1 @@
+export { ManageUpdatesScreen as default } from '../../../../../src/screens/updates/ManageUpdatesScreen';

@@ -1,0 +1,1 @@
+export { SurveyFormScreen as default } from '../../../../../src/screens/updates/SurveyFormScreen';
