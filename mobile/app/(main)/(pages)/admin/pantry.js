@@ -1,0 +1,1 @@
+export { ManagePantryScreen as default } from '../../../../src/screens/pantry/ManagePantryScreen';
