@@ -175,7 +175,8 @@ export function destinationsFor(me, ...groups) {
   );
 }
 
-export function destinationOf(path) {
+export function destinationOf(link) {
+  const [path] = link.split('?');
   const owners = DESTINATIONS.filter((destination) =>
     `${path}/`.startsWith(`${destination.path}/`),
   );
