@@ -27,7 +27,7 @@ function setItems(items) {
   useQueue.setState({ items: [...items].sort((a, b) => a.turn - b.turn) });
 }
 
-export function findQueued(clientId) {
+function findQueued(clientId) {
   return useQueue.getState().items.find((item) => item.clientId === clientId);
 }
 

@@ -1,3 +1,4 @@
+import { DAY } from '@companion/rules/common/durations';
 import { expect, test } from 'vitest';
 import {
   chatAsSeenBy,
@@ -148,11 +149,16 @@ test('a leaver’s groups pass to the longest-standing member, and their message
 });
 
 test('the demo has chats with history, and none for the newcomer', async () => {
-  const { maya, sam } = await startCompany({ demo: true });
+  const { maya, sam, clock, stop, start } = await startCompany({ demo: true });
 
   const { items } = await maya.get('/conversations');
 
   expect(items.find(({ name }) => name === 'Spring release')).toMatchObject({ mentionCount: 1 });
   expect(Math.max(...items.map(({ lastSeq }) => lastSeq))).toBeGreaterThan(150);
   expect((await sam.get('/conversations')).items).toEqual([]);
+
+  clock.advance(3 * DAY);
+  await stop().then(start);
+  const [latest] = (await maya.get('/conversations')).items;
+  expect(latest.lastMessageAt).toBe(clock.now().toISOString());
 });

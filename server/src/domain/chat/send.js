@@ -11,7 +11,8 @@ import { readMessage, sendKeyOf, toMessage, withDetails } from './messages.js';
 import { lockConversations, requireMember } from './roster.js';
 
 export function requireOpenTo(conversation, employeeId) {
-  if (requireMember(conversation, employeeId).roster.hasLeaver) {
+  const { type, roster } = requireMember(conversation, employeeId);
+  if (type === 'direct' && roster.hasLeaver) {
     throw invalid('colleague_left', 'This colleague has left the company');
   }
   return conversation;
