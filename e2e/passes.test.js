@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { formatCode } from '@companion/rules/passes/codes';
+import { upload } from '../server/test/media.js';
 import {
   approvedPass,
   inviteGuest,
@@ -95,12 +96,16 @@ test('check 7: scanning an approved pass twice records exit, then return, and ma
 }) => {
   const company = await start(AT_THE_GATE);
   const { id, code } = await approvedPass(company);
+  const { mediaKey } = await upload(company.ana, 'photo');
+  await company.ana.patch('/me', { avatarKey: mediaKey });
   const stored = () => company.ana.get(`/gate-passes/${id}`);
   const browser = await cameraShowing(code);
   const page = await open(company, company.guard, '', { browser });
 
   await expect(verdict(page)).toContainText('Valid');
   await expect(word(page, 'Ana Reyes')).toBeVisible();
+  const photo = page.getByRole('group', { name: 'Ana Reyes' }).locator('img').first();
+  await expect.poll(() => photo.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
   expect((await stored()).scannedOutAt).toBeNull();
   await button(page, 'Record exit').click();
   await expect(verdict(page)).toContainText('Exit recorded');
