@@ -6,10 +6,11 @@ function freeSeats(slot, staffId) {
   return seatsLeft(slot);
 }
 
-function stateOf({ slots, seats, isPast }) {
+function stateOf({ slots, seats, isPast, staffId }) {
   if (isPast) return 'past';
   if (slots.length === 0) return 'none';
   if (slots.every((slot) => slot.closedReason)) return 'closed';
+  if (staffId && !slots.some(({ staffIds }) => staffIds.includes(staffId))) return 'away';
   return seats > 0 ? 'free' : 'full';
 }
 
@@ -31,7 +32,7 @@ export function weekAtAGlance({ slots, bookings, staffId, now, calendar }) {
       free,
       seats,
       capacity: coming.reduce((sum, slot) => sum + (slot.closedReason ? 0 : slot.capacity), 0),
-      state: stateOf({ slots: coming, seats, isPast }),
+      state: stateOf({ slots: coming, seats, isPast, staffId }),
       booking: bookings.find(isOnDay),
     };
   });

@@ -41,3 +41,9 @@ test('the first available slot skips a booked day, unless that booking is being 
   expect(firstAvailable(glance(), 'booking').id).toBe('later');
   expect(firstAvailable(glance('marco'))).toBeUndefined();
 });
+
+test('a day on which the chosen staff member does not work is not called full', () => {
+  const [, , today] = weekAtAGlance({ slots, bookings, staffId: 'idris', now, calendar });
+
+  expect(today).toMatchObject({ state: 'away', seats: 0 });
+});

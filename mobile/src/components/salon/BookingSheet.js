@@ -97,6 +97,7 @@ export function BookingSheet({ week, choice, onClose, onDone, ...live }) {
         <>
           <Outlook slot={slot} intent={intent} />
           <Clashes slot={slot} exceptId={intent.booking?.id} />
+          {intent.kind === 'wait' ? null : <CancelTerms slot={slot} />}
           <WishFields
             form={form}
             slot={slot}
@@ -104,7 +105,6 @@ export function BookingSheet({ week, choice, onClose, onDone, ...live }) {
             staff={week.staff}
             takenIds={takenStaff(slot, intent)}
           />
-          {intent.kind === 'wait' ? null : <CancelTerms slot={slot} />}
         </>
       )}
     </FormSheet>

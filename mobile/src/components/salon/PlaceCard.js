@@ -9,6 +9,7 @@ import { Text } from '../ui/Text';
 import { ButtonRow } from './ButtonRow';
 import { useWaitlistTerms } from './SlotTerms';
 import { VisitHeading } from './VisitHeading';
+import { serviceName } from './words';
 
 /** A waitlist place. `onTake` is given while a seat in its slot is free for anyone. */
 export function PlaceCard({ place, isSkipped, onTake }) {
@@ -27,7 +28,11 @@ export function PlaceCard({ place, isSkipped, onTake }) {
   const position = t('salon.slot.inLine', { position: place.position });
   return (
     <Card>
-      <VisitHeading visit={place} trailing={<Pill label={position} tone="info" />} />
+      <VisitHeading
+        visit={place}
+        above={place.treatment && serviceName(place.service)}
+        trailing={<Pill label={position} tone="info" />}
+      />
       {onTake ? (
         <Notice tone="success" message={t('salon.waitlist.seatFree')} />
       ) : (

@@ -6,7 +6,7 @@ import { Text } from '../ui/Text';
 import { titleOf } from './words';
 
 /** The top of a visit's card: a calendar leaf, what and when, and `trailing`. */
-export function VisitHeading({ visit, isPast, trailing }) {
+export function VisitHeading({ visit, isPast, above, trailing }) {
   const colors = useColors();
   const { calendar, dayName, timeRange } = useOffice();
   const date = calendar.dateOf(visit.start);
@@ -24,6 +24,11 @@ export function VisitHeading({ visit, isPast, trailing }) {
         </Text>
       </View>
       <View style={styles.words}>
+        {above ? (
+          <Text variant="small" tone="quiet">
+            {above}
+          </Text>
+        ) : null}
         <Text variant="title">{titleOf(visit)}</Text>
         <Text variant="detail" tone="quiet">
           {`${dayName(date)}, ${timeRange(visit)}`}

@@ -2,12 +2,12 @@ import { seatsLeft } from '@companion/rules/salon/booking';
 import { firstAvailable, weekAtAGlance } from '@companion/rules/salon/availability';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useOffice } from '../../hooks/useOffice';
 import { Hint } from '../ui/Hint';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
-import { StaffPicker, TreatmentPicker } from './Choices';
+import { Choices } from './Choices';
 import { Shortcuts } from './Shortcuts';
 import { SlotGrid } from './SlotGrid';
 import { useExactTime } from './SlotTerms';
@@ -47,27 +47,22 @@ export function WeekPlanner({ week, own, moving, now, onChoose }) {
   );
   const open = days.filter(({ state }) => state !== 'past');
   const day = open.find((one) => one.date === date) ?? open[0];
+  const choosing = { week, choice, daysWith, movingId: moving?.id };
+
+  function chooseStaff(id) {
+    setStaffId(id);
+    const theirDays = daysWith(id);
+    const first = firstAvailable(theirDays, moving?.id);
+    const isFreeHere = theirDays.some((one) => one.date === day?.date && one.seats > 0);
+    if (first && !isFreeHere) setDate(calendar.dateOf(first.start));
+  }
 
   return (
     <>
-      <View>
-        {moving ? null : (
-          <TreatmentPicker
-            treatments={week.treatments}
-            value={choice.treatment?.id}
-            onChange={setTreatmentId}
-          />
-        )}
-        <StaffPicker staff={week.staff} value={choice.member?.id ?? null} onChange={setStaffId} />
+      <View style={styles.choosing}>
+        <Choices {...choosing} onTreatment={setTreatmentId} onStaff={chooseStaff} />
+        <Shortcuts {...choosing} lastVisit={own.lastVisit} onChoose={onChoose} />
       </View>
-      <Shortcuts
-        week={week}
-        choice={choice}
-        lastVisit={own.lastVisit}
-        movingId={moving?.id}
-        daysWith={daysWith}
-        onChoose={onChoose}
-      />
       <WeekStrip days={days} date={day?.date} onChange={setDate} />
       {day ? <DayNote day={day} /> : <Hint message={t('salon.book.weekOver')} />}
       <SlotGrid
@@ -83,3 +78,5 @@ export function WeekPlanner({ week, own, moving, now, onChoose }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ choosing: { gap: 8 } });

@@ -22,7 +22,7 @@ function isOwn(slot, { upcoming, places }) {
   return held.some(({ slotId }) => slotId === slot.id);
 }
 
-function ServiceScreen({ service }) {
+export function ServiceScreen({ service }) {
   const { t } = useTranslation();
   const { calendar } = useOffice();
   const now = useNow();
@@ -45,7 +45,7 @@ function ServiceScreen({ service }) {
     else setChosen({ slotId: picked.id, choice });
   }
 
-  const count = own.data?.upcoming.length;
+  const count = own.data && own.data.upcoming.length + own.data.places.length;
   const options = TABS.map((value) => ({
     value,
     label: t(`salon.tabs.${value}`),
@@ -71,6 +71,7 @@ function ServiceScreen({ service }) {
           {() => (
             <UpcomingView
               {...shared}
+              service={service}
               own={own.data}
               week={week.data}
               onBook={() => show('book')}
@@ -91,12 +92,4 @@ function ServiceScreen({ service }) {
       ) : null}
     </Screen>
   );
-}
-
-export function SalonScreen() {
-  return <ServiceScreen service="salon" />;
-}
-
-export function RelaxationScreen() {
-  return <ServiceScreen service="relaxation" />;
 }

@@ -6,14 +6,16 @@ import { Hint } from '../../components/ui/Hint';
 import { Section } from '../../components/ui/Section';
 import { useOffice } from '../../hooks/useOffice';
 
-export function UpcomingView({ own, week, now, onBook, onChoose, onReschedule }) {
+export function UpcomingView({ service, own, week, now, onBook, onChoose, onReschedule }) {
   const { t } = useTranslation();
   const { calendar } = useOffice();
   const { upcoming, bookings, places } = own;
 
-  function isSkipped({ service, start }) {
-    const date = calendar.dateOf(start);
-    return bookings.some((one) => one.service === service && calendar.dateOf(one.start) === date);
+  function isSkipped(place) {
+    const date = calendar.dateOf(place.start);
+    return (
+      place.service === service && bookings.some(({ start }) => calendar.dateOf(start) === date)
+    );
   }
 
   function takerOf({ slotId, treatmentId, preferredStaffId, note }) {

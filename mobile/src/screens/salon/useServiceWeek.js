@@ -1,4 +1,5 @@
 import { hasEnded, hasStarted } from '@companion/rules/salon/booking';
+import { useEffect } from 'react';
 import { useQuery } from '../../hooks/useQuery';
 import { ownWeekQuery, serviceWeekQuery, useLiveSeats, withLiveSeats } from '../../stores/salon';
 
@@ -17,11 +18,16 @@ export function useServiceWeek(service, weekStart, now) {
   const week = useQuery(serviceWeekQuery, { service });
   const own = useQuery(ownWeekQuery, { service });
   const heard = useLiveSeats();
+  const isLastWeek = week.data?.nextWeekOpensAt <= weekStart;
+  const current = isLastWeek ? undefined : week.data;
+
+  // People wait on this screen for Monday to begin.
+  useEffect(() => {
+    if (isLastWeek) serviceWeekQuery.invalidate();
+  }, [isLastWeek]);
+
   return {
-    week: {
-      ...week,
-      data: week.data && { ...week.data, items: withLiveSeats(week.data.items, heard) },
-    },
+    week: { ...week, data: current && { ...current, items: withLiveSeats(current.items, heard) } },
     own: { ...own, data: own.data && stillToCome(own.data, weekStart, now) },
   };
 }
