@@ -14,6 +14,12 @@ jest.mock(
 jest.mock('react-native-date-picker', () => 'DatePicker');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('expo-audio', () => require('./audio'));
+jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: jest.fn() }));
+jest.mock('react-native-compressor', () => ({
+  Video: { compress: jest.fn() },
+  createVideoThumbnail: jest.fn(),
+}));
 
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
