@@ -28,19 +28,28 @@ const choices = z.object({
   deactivateMissing: z.stringbool().optional(),
 });
 
-async function readUpload(request) {
-  let file;
-  for await (const { field, name, chunks = [] } of uploadParts(request)) {
-    const received = [];
-    let size = 0;
-    for await (const chunk of chunks) {
-      size += chunk.length;
-      if (size > MAX_FILE_BYTES) throw tooManyBytes();
-      received.push(chunk);
-    }
-    if (field === 'file') file = { name: name.slice(0, 200), bytes: Buffer.concat(received) };
+async function collect(chunks) {
+  const received = [];
+  let size = 0;
+  for await (const chunk of chunks) {
+    size += chunk.length;
+    if (size > MAX_FILE_BYTES) throw tooManyBytes();
+    received.push(chunk);
   }
-  return file;
+  return Buffer.concat(received);
+}
+
+async function readUpload(request) {
+  const parts = {};
+  for await (const { field, value, name, chunks } of uploadParts(request)) {
+    parts[field] = value ?? { name, bytes: await collect(chunks) };
+  }
+  return (
+    parts.file && {
+      ...parts.file,
+      name: (parts.name ?? parts.file.name).slice(0, 200).toWellFormed(),
+    }
+  );
 }
 
 async function receiveFile(request) {

@@ -17,7 +17,7 @@ const cover = z.object({
   employeeId: z.string(),
   cardNumber: z.string(),
   planName: z.string(),
-  members: z.array(allowance.extend({ name: z.string(), planYear: z.string() })),
+  members: z.array(allowance.extend({ name: z.string(), planYear: z.int().nullable() })),
 });
 
 const claim = z.object({

@@ -57,7 +57,7 @@ export const coverImport = {
     { name: 'relation', required: true, max: 40, aliases: ['relationship'] },
     { name: 'limit', type: 'amount', required: true, allowZero: true, aliases: ['annual limit'] },
     { name: 'used', type: 'amount', allowZero: true, aliases: ['amount used'] },
-    { name: 'planYear', max: 20, aliases: ['policy year'] },
+    { name: 'planYear', type: 'whole', min: 2000, max: 2999, aliases: ['policy year'] },
   ],
   lock: lockLimits,
   plan: planCover,

@@ -12,13 +12,12 @@ function inColumns({ name, usedElsewhere, ...member }) {
   return { ...member, memberName: name, used: usedElsewhere };
 }
 
-function checkFamilies(rows) {
-  const firstRows = new Map();
+function checkFamilies(rows, firstRows) {
   const memberRows = new Map();
   return rows.flatMap((row) => {
     const { id } = row.employee;
-    const first = firstRows.get(id) ?? firstRows.set(id, row).get(id);
-    const problems = ON_THE_CARD.filter((column) => row[column] !== first[column]).map(
+    const first = firstRows.get(id);
+    const problems = ON_THE_CARD.filter((column) => fold(row[column]) !== fold(first[column])).map(
       (column) => ({
         row: row.row,
         column,
@@ -35,12 +34,12 @@ function checkFamilies(rows) {
   });
 }
 
-function toEntry({ row, employee, ...cells }, member) {
-  const planYear = cells.planYear ?? member?.planYear ?? '';
+function toEntry({ row, employee, ...cells }, { cardNumber, planName }, member) {
+  const planYear = cells.planYear ?? member?.planYear ?? null;
   // Naming the year for the first time does not begin a new one.
-  const isSameYear = member && [planYear, ''].includes(member.planYear);
+  const isSameYear = member && [planYear, null].includes(member.planYear);
   const carried = isSameYear ? member : { used: 0, usedElsewhere: 0 };
-  const { cardNumber, planName, memberName, relation, limit } = cells;
+  const { memberName, relation, limit } = cells;
   return {
     row,
     employeeId: employee.id,
@@ -76,9 +75,10 @@ export async function planCover(context, rows, { deactivateMissing }) {
     .select(['employees.name as employeeName', 'employeeNo', ...ON_THE_CARD])
     .orderBy('coveredMembers.id')
     .execute();
+  const firstRows = new Map(matched.toReversed().map((row) => [row.employee.id, row]));
   const byKey = new Map(members.map((member) => [keyOf(member.employeeId, member.name), member]));
   const entries = matched.map((row) =>
-    toEntry(row, byKey.get(keyOf(row.employee.id, row.memberName))),
+    toEntry(row, firstRows.get(row.employee.id), byKey.get(keyOf(row.employee.id, row.memberName))),
   );
   const overspent = entries
     .filter(({ claimed, after }) => claimed + after.used > after.limit)
@@ -88,12 +88,21 @@ export async function planCover(context, rows, { deactivateMissing }) {
       message: 'This is less than has already been used',
     }));
 
+  // An older file would otherwise wipe what this year has used.
+  const outdated = entries
+    .filter(({ member, after }) => member?.planYear > after.planYear)
+    .map(({ row, member }) => ({
+      row,
+      column: 'planYear',
+      message: `The ${member.planYear} plan year has already begun`,
+    }));
+
   const listed = new Set(entries.map(({ member }) => member));
   const missing = members.filter(
     (member) => deactivateMissing && member.active && !listed.has(member),
   );
   return {
     entries: [...entries, ...missing.map(toEnding)],
-    problems: [...problems, ...checkFamilies(matched), ...overspent],
+    problems: [...problems, ...checkFamilies(matched, firstRows), ...overspent, ...outdated],
   };
 }

@@ -157,6 +157,7 @@ test('a later cover file keeps approved claims, until it names a new plan year',
 
   await importAs(benefits, 'cover', year(1000, '', 2027), { deactivateMissing: true });
   expect(await usedBy(ana)).toEqual([0]);
+  await expect(importAs(benefits, 'cover', year(1000, '', 2026))).rejects.toThrow('already begun');
   await expect(claim(ana, { memberName: 'Léo Reyes' })).rejects.toMatchObject({
     code: 'not_covered',
   });
@@ -166,7 +167,7 @@ test('a family has one card, and each member one row', async () => {
   const { benefits } = await startMedical();
   const { problems } = await previewAs(benefits, 'cover', [
     ...COVER,
-    'ana,0099,Gold,LEO REYES,Child,500,',
+    'ana,0099,GOLD,LEO REYES,Child,500,',
   ]);
   expect(problems).toEqual([
     { row: 5, column: 'cardNumber', message: 'A family shares one card, and row 2 has “0042”' },

@@ -19,7 +19,7 @@ export const peopleImport = {
     { name: 'department', required: true, aliases: ['dept', 'department name'] },
     { name: 'title', aliases: ['job title'] },
     { name: 'deskLocation', aliases: ['desk'] },
-    { name: 'phoneExt', max: 20, aliases: ['ext', 'extension', 'phone extension'] },
+    { name: 'phoneExt', type: 'code', max: 20, aliases: ['ext', 'extension', 'phone extension'] },
     { name: 'authSubject', type: 'code', max: 255, unique: true, byCommand: true },
     { name: 'roles' },
     { name: 'approves', max: 2000 },

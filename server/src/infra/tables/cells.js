@@ -6,6 +6,10 @@ import { textOf } from './header.js';
 
 const FORMULA_ERROR = /^#(N\/A|(REF|VALUE|NUM|NULL|DIV\/0|SPILL|CALC)!|NAME\?)$|^#{3,}$/;
 const NOTHING = /^(n\/?a|null|none|[-–—])$/i;
+// Each is what a spreadsheet makes of a value in a column with the wrong format.
+const SCIENTIFIC = /^\d([.,]\d+)?e[+-]\d+$/i;
+const DRESSED_NUMBER = /^\d+[.,]00?$|^[1-9]\d{0,2}(,\d{3})+$/;
+const DAY_NUMBER = /^[1-7]\d{4}$/;
 const YES = ['yes', 'y', 'true', '1', 'x', 'ja', 'oui', 'si', 'wahr', 'vrai'];
 const NO = ['no', 'n', 'false', '0', 'nein', 'non', 'falsch', 'faux'];
 const MARKS = { point: '.', comma: ',' };
@@ -19,9 +23,9 @@ function readText(text, { max = 120 }) {
 }
 
 function readCode(text, column, _options, cell) {
-  // Spreadsheets keep 15 digits of a number, and save a long one in scientific form.
-  if (/^\d([.,]\d+)?e\+\d+$/i.test(text) || cell.figure?.length > 15) {
-    return refuse(text, 'has lost digits in the spreadsheet. Format the column as text');
+  // Spreadsheets keep only 15 digits of a number.
+  if (SCIENTIFIC.test(text) || DRESSED_NUMBER.test(text) || cell.figure?.length > 15) {
+    return refuse(text, 'was changed by the spreadsheet. Format the column as text');
   }
   return readText(text.replace(/^'/, ''), { max: 64, ...column });
 }
@@ -46,6 +50,7 @@ function readAmount(text, column, money, cell) {
     return refuse(text, reasons[problem]);
   }
 
+  if (SCIENTIFIC.test(text)) return refuse(text, 'may have lost digits. Format it as a number');
   if (cell.figure || !/[.,]/.test(text)) return read('.');
   const proven = provenDecimalMark(text);
   const ways = Object.entries(MARKS).filter(([, mark]) => mark === (proven ?? mark));
@@ -53,7 +58,7 @@ function readAmount(text, column, money, cell) {
 }
 
 function readWhole(text, { min, max }) {
-  const value = /^\d+([.,]00?)?$/.test(text) ? parseInt(text, 10) : NaN;
+  const { amount: value } = parseAmount(text, { currencyDigits: 0 });
   if (value >= min && value <= max) return { value };
   return refuse(text, `is not a whole number from ${min} to ${max}`);
 }
@@ -76,6 +81,13 @@ function readChoice(text, { choices }) {
   return choices.includes(value) ? { value } : refuse(text, `is not one of ${choices.join(', ')}`);
 }
 
+function readDay(text, _column, { thisYear }) {
+  if (DAY_NUMBER.test(text)) return refuse(text, 'is a day number. Format the column as dates');
+  return (
+    readDate(text, thisYear) ?? refuse(text, 'is not a date such as 2027-03-25 or 25 March 2027')
+  );
+}
+
 const READERS = {
   text: readText,
   code: readCode,
@@ -85,8 +97,7 @@ const READERS = {
   percent: readPercent,
   flag: readFlag,
   choice: readChoice,
-  date: (text, _column, { thisYear }) =>
-    readDate(text, thisYear) ?? refuse(text, 'is not a date such as 2027-03-25 or 25 March 2027'),
+  date: readDay,
   month: (text, _column, { thisYear }) =>
     readMonth(text, thisYear) ?? refuse(text, 'is not a month such as 2027-03 or March 2027'),
 };
@@ -96,7 +107,7 @@ export function tidyText(cell) {
   return textOf(cell)
     .normalize('NFC')
     .replace(/[\u200b\u2060\ufeff]/g, '')
-    .replace(/(?:\s|(?!\0)\p{Cc})+/gu, ' ')
+    .replace(/\s+/g, ' ')
     .trim()
     .replace(/^=" ?(.*?) ?"$/, '$1');
 }
@@ -112,6 +123,7 @@ export function readCell(cell, column, options) {
     return required ? { problem: 'This cell must be filled in' } : { value: null };
   }
   if (isGarbled(text)) return refuse(text, `is not written in UTF-8. ${SAVE_AS_UTF8}`);
+  if (/\p{Cc}/u.test(text)) return refuse(text, 'holds an invisible control character');
   if (FORMULA_ERROR.test(text)) return refuse(text, 'is a spreadsheet error, not a value');
   return READERS[type](text, column, options, cell);
 }

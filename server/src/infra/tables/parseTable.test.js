@@ -105,6 +105,17 @@ test('dates and months are read in their many spellings', async () => {
   expect((await readAs('hireDate', notDates)).problems).toHaveLength(notDates.length);
 });
 
+test.each([
+  ['1503.0,1,', 'was changed by the spreadsheet'],
+  ['"1,503",1,', 'was changed by the spreadsheet'],
+  ['7,4.00E+03,', 'may have lost digits'],
+  ['7,1,44280', 'is a day number'],
+  ['7\x1b,1,', 'control character'],
+])('what a spreadsheet made of %j is refused by its cause', async (line, cause) => {
+  const { problems } = await read(`employeeNo,netPay,hireDate\n${line}`);
+  expect(problems).toMatchObject([{ row: 2, message: expect.stringContaining(cause) }]);
+});
+
 describe('a value that could be read two ways', () => {
   test('follows the rest of its column, whatever is answered', async () => {
     const amounts = await readAs('netPay', ['4.000', '12,50'], { decimalMark: 'point' });
@@ -158,7 +169,7 @@ test('problems name the row as a spreadsheet numbers it, and the column', async 
     '4 netPay This cell must be filled in',
     '5 netPay “$5” is not an amount in EUR',
     expect.stringMatching(/^6 undefined This row has more cells than the header/),
-    expect.stringMatching(/^7 employeeNo .* has lost digits/),
+    expect.stringMatching(/^7 employeeNo .* was changed by the spreadsheet/),
     expect.stringMatching(/^8 name .* Save the file as “CSV UTF-8”/),
   ]);
 });

@@ -9,7 +9,7 @@ export async function up({ createTable, id, ref, text, instant, date, integer, b
     {
       id,
       employeeId: ref('employees'),
-      planYear: text,
+      planYear: integer.optional(),
       name: text,
       foldedName: text,
       relation: text,
