@@ -1,0 +1,5 @@
+import { ImportScreen } from '../../../../../src/screens/imports/ImportScreen';
+
+export default function LoansImport() {
+  return <ImportScreen kind="loans" />;
+}

@@ -1,0 +1,1 @@
+export { NewClaimScreen as default } from '../../../../src/screens/medical/NewClaimScreen';
