@@ -1,1 +1,1 @@
-export { RelaxationScreen as default } from '../../../src/screens/salon/serviceScreens';
+export { RelaxationScreen as default } from '../../../src/screens/salon/ServiceScreen';

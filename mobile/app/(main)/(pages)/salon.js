@@ -1,1 +1,1 @@
-export { SalonScreen as default } from '../../../src/screens/salon/serviceScreens';
+export { SalonScreen as default } from '../../../src/screens/salon/ServiceScreen';

@@ -25,7 +25,7 @@ function Shortcut({ icon, title, slot, detail, onPress }) {
         {when}
       </Text>
       {detail ? (
-        <Text variant="caption" tone="quiet" numberOfLines={1}>
+        <Text variant="caption" tone="quiet" numberOfLines={2}>
           {detail}
         </Text>
       ) : null}

@@ -9,7 +9,7 @@ import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 
 const FREE = { fill: 'card', edge: 'outline', tone: 'success', time: 'text' };
-const TAKEN = { fill: 'field', edge: 'border', tone: 'quiet', time: 'quiet' };
+const TAKEN = { fill: 'page', edge: 'border', tone: 'quiet', time: 'quiet' };
 const OWN = { fill: 'selected', edge: 'link', tone: 'onSelected', time: 'onSelected' };
 
 function partOfDay(time) {

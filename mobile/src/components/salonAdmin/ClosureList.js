@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { closeDays } from '../../api/frontDesk';
 import { useServerForm } from '../../hooks/useServerForm';
 import { ChoiceField } from '../form/ChoiceField';
+import { DateTimeField } from '../form/DateTimeField';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
 import { datesOf, useReopening } from '../frontDesk/useReopening';
@@ -12,7 +13,6 @@ import { serviceName } from '../salon/words';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
-import { FieldPair } from './FieldPair';
 import { ListSection } from './ListSection';
 
 function ClosureSheet({ service, onClose }) {
@@ -31,11 +31,15 @@ function ClosureSheet({ service, onClose }) {
         label={t('salon.service')}
         options={SERVICES.map((value) => ({ value, label: serviceName(value) }))}
       />
-      <FieldPair
-        form={form}
-        mode="date"
-        fields={['firstDate', 'lastDate'].map((name) => [name, t(`salon.admin.closures.${name}`)])}
-      />
+      {['firstDate', 'lastDate'].map((name) => (
+        <DateTimeField
+          key={name}
+          form={form}
+          name={name}
+          mode="date"
+          label={t(`salon.admin.closures.${name}`)}
+        />
+      ))}
       <TextField
         form={form}
         name="reason"

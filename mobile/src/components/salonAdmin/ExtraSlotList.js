@@ -16,7 +16,7 @@ import { CapacitySheet } from '../frontDesk/CapacitySheet';
 import { dotted, optionsOf } from '../salon/words';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
-import { FieldPair } from './FieldPair';
+import { TimePair } from './TimePair';
 import { ListSection } from './ListSection';
 
 function ExtraSlotSheet({ service, staff, onClose }) {
@@ -46,9 +46,8 @@ function ExtraSlotSheet({ service, staff, onClose }) {
   return (
     <FormSheet form={form} title={t('salon.admin.extras.add')} onClose={onClose}>
       <DateTimeField form={form} name="date" mode="date" label={t('salon.admin.extras.date')} />
-      <FieldPair
+      <TimePair
         form={form}
-        mode="time"
         fields={['start', 'end'].map((name) => [name, t(`salon.admin.${name}`)])}
       />
       <TextField numeric form={form} name="capacity" label={t('salon.admin.seats')} />

@@ -1,13 +1,12 @@
+import { MAX_BREAKS } from '@companion/rules/salon/template';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MAX_BREAKS } from '@companion/rules/salon/template';
 import { SwitchField } from '../form/SwitchField';
 import { weekdayName } from '../salon/words';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { IconButton } from '../ui/IconButton';
-import { FieldPair } from './FieldPair';
+import { TimePair } from './TimePair';
 
 export function DayFields({ form }) {
   const { t } = useTranslation();
@@ -32,9 +31,8 @@ export function DayFields({ form }) {
         <View key={index} role="group" aria-label={weekdayName(index + 1)}>
           <SwitchField form={form} name={`days.${index}.isOpen`} label={weekdayName(index + 1)} />
           {isOpen || form.formState.errors.days?.[index] ? (
-            <FieldPair
+            <TimePair
               form={form}
-              mode="time"
               fields={['opensAt', 'closesAt'].map((name) => [
                 `days.${index}.${name}`,
                 t(`salon.admin.hours.${name}`),
@@ -56,25 +54,24 @@ export function BreakFields({ form }) {
   return (
     <Card title={t('salon.admin.hours.breaks')}>
       {fields.map(({ id }, index) => (
-        <FieldPair
-          key={id}
-          form={form}
-          mode="time"
-          fields={['start', 'end'].map((name) => [
-            `breaks.${index}.${name}`,
-            t(`salon.admin.${name}`),
-          ])}
-          trailing={
-            <IconButton
-              icon="trash-can-outline"
-              label={t('salon.admin.hours.removeBreak')}
-              onPress={() => remove(index)}
-            />
-          }
-        />
+        <View key={id}>
+          <TimePair
+            form={form}
+            fields={['start', 'end'].map((name) => [
+              `breaks.${index}.${name}`,
+              t(`salon.admin.${name}`),
+            ])}
+          />
+          <Button
+            kind="text"
+            destructive
+            label={t('salon.admin.hours.removeBreak')}
+            onPress={() => remove(index)}
+          />
+        </View>
       ))}
       <Button
-        kind="text"
+        kind="outlined"
         label={t('salon.admin.hours.addBreak')}
         disabled={fields.length >= MAX_BREAKS}
         onPress={() => append({ start: '13:00', end: '14:00' })}

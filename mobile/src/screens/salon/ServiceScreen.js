@@ -22,7 +22,7 @@ function isOwn(slot, { upcoming, places }) {
   return held.some(({ slotId }) => slotId === slot.id);
 }
 
-export function ServiceScreen({ service }) {
+function ServiceScreen({ service }) {
   const { t } = useTranslation();
   const { calendar } = useOffice();
   const now = useNow();
@@ -92,4 +92,12 @@ export function ServiceScreen({ service }) {
       ) : null}
     </Screen>
   );
+}
+
+export function SalonScreen() {
+  return <ServiceScreen service="salon" />;
+}
+
+export function RelaxationScreen() {
+  return <ServiceScreen service="relaxation" />;
 }

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { DateTimeField } from '../form/DateTimeField';
 
-/** Two date or time fields on one line, each given as `[name, label]`. */
-export function FieldPair({ form, mode, fields, trailing }) {
+/** Two time fields on one line, each given as `[name, label]`. */
+export function TimePair({ form, fields }) {
   return (
     <View style={styles.pair}>
       {fields.map(([name, label]) => (
@@ -11,12 +11,11 @@ export function FieldPair({ form, mode, fields, trailing }) {
           form={form}
           name={name}
           label={label}
-          mode={mode}
+          mode="time"
           minuteStep={5}
           style={styles.half}
         />
       ))}
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
   );
 }
@@ -24,5 +23,4 @@ export function FieldPair({ form, mode, fields, trailing }) {
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: 8 },
   half: { flex: 1, minWidth: 0 },
-  trailing: { marginTop: 12, marginRight: -8 },
 });
