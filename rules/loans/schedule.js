@@ -18,9 +18,9 @@ function divideHalfEven(dividend, divisor) {
 
 // Not `**`, which a phone's compiler may turn into Math.pow.
 function power(base, exponent) {
-  let result = 1n;
-  for (let step = 0; step < exponent; step += 1) result *= base;
-  return result;
+  if (exponent === 0) return 1n;
+  const root = power(base, Math.floor(exponent / 2));
+  return exponent % 2 === 0 ? root * root : root * root * base;
 }
 
 export function interestOn(balance, terms, months = 1) {
