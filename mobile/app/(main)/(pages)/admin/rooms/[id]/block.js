@@ -1,0 +1,1 @@
+export { BlockRoomScreen as default } from '../../../../../../src/screens/rooms/BlockRoomScreen';

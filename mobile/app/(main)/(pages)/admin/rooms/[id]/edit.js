@@ -1,0 +1,1 @@
+export { EditRoomScreen as default } from '../../../../../../src/screens/rooms/RoomFormScreen';

@@ -1,0 +1,1 @@
+export { AdminRoomScreen as default } from '../../../../../../src/screens/rooms/AdminRoomScreen';

@@ -1,0 +1,1 @@
+export { AdminRoomsScreen as default } from '../../../../../src/screens/rooms/AdminRoomsScreen';

@@ -1,0 +1,1 @@
+export { DoorScanScreen as default } from '../../../../src/screens/rooms/DoorScanScreen';
