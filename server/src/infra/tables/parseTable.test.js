@@ -189,6 +189,10 @@ test.each([
   await expect(read(content)).rejects.toThrow(cause);
 });
 
+test('a workbook with no sheets is refused', async () => {
+  await expect(read(workbookOf({}))).rejects.toBeInstanceOf(Refusal);
+});
+
 test('what is too large is refused before it is read', async () => {
   const rows = [
     ['employeeNo', 'netPay'],

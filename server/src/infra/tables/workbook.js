@@ -62,5 +62,6 @@ export async function readWorkbook(bytes, headerIn) {
     if (error instanceof Refusal) throw error;
     throw unreadable('This file is damaged or is not an .xlsx workbook. Save it again as .xlsx.');
   });
+  if (sheets.length === 0) throw unreadable('This workbook has no sheets.');
   return sheets.map((sheet) => ({ ...sheet, header: headerIn(sheet.rows) }));
 }
