@@ -15,11 +15,14 @@ function needsUpload({ file, mediaKey }) {
 }
 
 async function upload({ clientId, file }, signal) {
-  const showProgress = (progress) =>
-    !signal.aborted &&
-    updateQueued(clientId, { status: 'uploading', progress }, { isPassing: true });
-  showProgress(0);
-  const { mediaKey } = await uploadMedia(file, { signal, onProgress: showProgress });
+  // Progress is throttled, so a last report may follow the end and must not undo its status.
+  let isOver = false;
+  const onProgress = (progress) =>
+    isOver || updateQueued(clientId, { status: 'uploading', progress }, { isPassing: true });
+  onProgress(0);
+  const { mediaKey } = await uploadMedia(file, { signal, onProgress }).finally(
+    () => (isOver = true),
+  );
   if (signal.aborted) return;
   updateQueued(clientId, { mediaKey, status: 'waiting', progress: 1, turn: nextTurn() });
 }
