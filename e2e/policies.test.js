@@ -44,7 +44,7 @@ test('an admin publishes and replaces a policy, which stays readable offline unt
   await button(admin, 'Save').click();
 
   await expect(ana.getByRole('heading', { name: 'Workplace' })).toBeVisible();
-  await button(ana, /Travel/).click();
+  await button(ana, /Travel Updated/).click();
   await expect(shown(ana, TRAINS)).toBeVisible();
   await expect.poll(() => hasInk(ana)).toBe(true);
 
@@ -52,7 +52,7 @@ test('an admin publishes and replaces a policy, which stays readable offline unt
     title: 'Travel',
     sections: [{ heading: 'New', text: 'Cycle instead.' }],
   });
-  await button(admin, /Travel/).click();
+  await button(admin, /Travel Updated/).click();
   await chooseFiles(admin, 'Replace document', {
     name: 'v2.pdf',
     mimeType: 'application/pdf',

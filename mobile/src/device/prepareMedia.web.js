@@ -35,8 +35,7 @@ export async function preparePhoto({ uri, file }) {
   return drawJpeg(bitmap, bitmap, PHOTO_EDGE).finally(() => bitmap.close());
 }
 
-/** A browser sends the video as it is. */
-export async function prepareVideo({ uri, file }) {
+async function lookInto(uri) {
   const video = Object.assign(document.createElement('video'), { muted: true, src: uri });
   await when(video, 'loadedmetadata');
   video.currentTime = 0.1;
@@ -44,6 +43,10 @@ export async function prepareVideo({ uri, file }) {
 
   const size = { width: video.videoWidth, height: video.videoHeight };
   const poster = await drawJpeg(video, size, POSTER_EDGE);
-  const durationSec = secondsOf(video);
-  return { uri, type: file.type, size: file.size, ...size, durationSec, posterUri: poster.uri };
+  return { ...size, durationSec: secondsOf(video), posterUri: poster.uri };
+}
+
+/** A browser sends the video as it is. One that it cannot decode is left to the server to judge. */
+export async function prepareVideo({ uri, file }) {
+  return { uri, type: file.type, size: file.size, ...(await lookInto(uri).catch(() => ({}))) };
 }

@@ -36,7 +36,7 @@ function follow({ error, didJustFinish, currentTime, playing, isBuffering }) {
 }
 
 /** `id` tells one bubble from another, since forwarded copies share a file. */
-export async function playVoice(id, file, position = 0) {
+async function playVoice(id, file, position = 0) {
   stopVoice();
   const opening = openings;
   useVoicePlayback.setState({ id, position, isPlaying: true });

@@ -1,11 +1,11 @@
-import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { fromBrowserFile, prepareEach } from '../../device/localFiles';
 import { useDroppedFiles } from '../../device/useDroppedFiles';
 import { usePicking } from '../../hooks/usePicking';
+import { OnScreenContext } from '../../hooks/useQuery';
 import { useColors } from '../../theme/useColors';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -46,7 +46,7 @@ export function AttachButton({ onSend }) {
         onChosen();
         return prepareEach(dropped, fromBrowserFile, FILES_AT_ONCE);
       }),
-    useIsFocused(),
+    useContext(OnScreenContext),
   );
 
   function choose() {

@@ -50,6 +50,7 @@ export function SendSheet({ items, onChange, onSend }) {
         label={t('media.attach.caption')}
         value={current.caption}
         maxLength={MAX_TEXT_LENGTH}
+        onSubmitEditing={items.length === 1 ? onSend : undefined}
         onChangeText={(caption) =>
           onChange(items.map((item) => (item === current ? { ...item, caption } : item)))
         }

@@ -5,15 +5,18 @@ import { t } from '../../i18n/translate';
 import { closeViewer, useViewer } from '../../stores/media';
 import { showToast } from '../../stores/overlays';
 
-function loadViewer() {
-  return import('./Viewer').catch(() => {
+async function loadViewer() {
+  try {
+    const { Viewer } = await import('./Viewer');
+    return Viewer;
+  } catch {
     closeViewer();
     showToast(t('errors.unreachable'));
-  });
+  }
 }
 
 function LoadedViewer(props) {
-  const { Viewer } = useResolved(loadViewer).data ?? {};
+  const { data: Viewer } = useResolved(loadViewer);
   return Viewer ? <Viewer {...props} /> : null;
 }
 

@@ -1,8 +1,9 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useContext, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useMicrophone } from '../../device/useMicrophone';
+import { OnScreenContext } from '../../hooks/useQuery';
 import { createVoiceRecording } from '../../stores/voiceRecording';
 import { useColors } from '../../theme/useColors';
 import { Icon } from '../ui/Icon';
@@ -22,6 +23,13 @@ function useRecording(onRecorded) {
     [microphone],
   );
   useEffect(() => recording.discard, [recording]);
+
+  // The microphone is never left on behind another screen.
+  const isOnScreen = useContext(OnScreenContext);
+  const isRunning = useStore(recording.store, ({ phase }) => phase === 'recording');
+  useEffect(() => {
+    if (isRunning && !isOnScreen) recording.stop();
+  }, [recording, isRunning, isOnScreen]);
   return recording;
 }
 
@@ -45,6 +53,11 @@ export function VoiceRecorder({ onRecorded }) {
   const isLocked = useStore(recording.store, (state) => state.isLocked);
   const isDenied = useStore(recording.store, (state) => state.isDenied);
   const isHeld = isActive && !isLocked;
+
+  // Typing would put the Send button in the recorder's place, and so lose the recording.
+  useEffect(() => {
+    if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
 
   return (
     <>

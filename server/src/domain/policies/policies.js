@@ -5,6 +5,8 @@ import { toStaff } from '../../infra/live/audience.js';
 import { invalid, notFound } from '../../infra/refusal.js';
 import { audit } from '../audit/entries.js';
 import { describeMedia, detachMedia, replaceMedia } from '../media/references.js';
+import { notify, withdrawNotifications } from '../notifications/notify.js';
+import { holdersOf } from '../people/accounts.js';
 
 function recordOf(id) {
   return { holder: 'policy', id };
@@ -40,6 +42,18 @@ async function announce(tx, action, { id, title }) {
   tx.publish(toStaff, 'catalog.changed', { catalog: 'policies' });
 }
 
+async function alertStaff(tx, title, policy) {
+  const staff = (await holdersOf(tx, 'employee')).filter((id) => id !== tx.actor.id);
+  await withdrawNotifications(tx, policy.id);
+  await notify(tx, staff, {
+    module: 'policies',
+    title,
+    body: policy.title,
+    link: `/policies/${policy.id}`,
+    subjectId: policy.id,
+  });
+}
+
 async function finishSaving(tx, action, row) {
   await replaceMedia(tx, recordOf(row.id), [row.fileKey], { field: 'fileKey' });
   const [policy] = await withFiles(tx, [row]);
@@ -56,20 +70,28 @@ export function addPolicy(context, input) {
     const category = await usualSpelling(tx, input.category, id);
     const row = { ...input, id, category, updatedAt: tx.now.toISOString() };
     await tx.db.insertInto('policies').values(row).execute();
+    await alertStaff(tx, 'New policy', row);
     return finishSaving(tx, 'policy.added', row);
   });
 }
 
 export function changePolicy(context, id, changes) {
   return context.transact(async (tx) => {
+    const before = await tx.db
+      .selectFrom('policies')
+      .select('fileKey')
+      .where('id', '=', id)
+      .forUpdate()
+      .executeTakeFirst();
+    if (!before) throw notFound('Policy');
     const category = changes.category && (await usualSpelling(tx, changes.category, id));
     const row = await tx.db
       .updateTable('policies')
       .set({ ...changes, category, updatedAt: tx.now })
       .where('id', '=', id)
       .returningAll()
-      .executeTakeFirst();
-    if (!row) throw notFound('Policy');
+      .executeTakeFirstOrThrow();
+    if (row.fileKey !== before.fileKey) await alertStaff(tx, 'Policy updated', row);
     return finishSaving(tx, 'policy.changed', row);
   });
 }
@@ -83,6 +105,7 @@ export function removePolicy(context, id) {
       .executeTakeFirst();
     if (!row) throw notFound('Policy');
     await detachMedia(tx, recordOf(id));
+    await withdrawNotifications(tx, id);
     await announce(tx, 'policy.removed', row);
   });
 }

@@ -50,6 +50,20 @@ test('replacing or removing a policy erases the old file', async () => {
   await expect(admin.patch(`/admin/policies/${id}`, {})).rejects.toMatchObject({ status: 404 });
 });
 
+test('a new or replaced policy alerts staff once, and a new title alerts nobody', async () => {
+  const { admin, ana } = await startCompany();
+  const alertsOf = async (person) =>
+    (await person.get('/notifications')).items.map(({ title }) => title);
+  const path = `/admin/policies/${(await publish(admin)).id}`;
+
+  await admin.patch(path, { title: 'Rail' });
+  expect([await alertsOf(ana), await alertsOf(admin)]).toEqual([['New policy'], []]);
+  await admin.patch(path, { fileKey: (await upload(admin, 'document')).mediaKey });
+  expect(await alertsOf(ana)).toEqual(['Policy updated']);
+  await admin.delete(path);
+  expect(await alertsOf(ana)).toEqual([]);
+});
+
 test('only an admin publishes, and only a titled PDF', async () => {
   const { admin, ana } = await startCompany();
   await expect(publish(ana)).rejects.toMatchObject({ status: 403 });
