@@ -21,10 +21,14 @@ const answer = (page, name) => button(page.getByRole('alertdialog'), name).click
 
 async function expectAccessible(page) {
   // A sheet fades in, and its contrast counts only once it has.
-  await expect(async () => {
-    const axe = new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']);
-    expect((await axe.analyze()).violations).toEqual([]);
-  }).toPass({ timeout: 15_000 });
+  await page.waitForFunction(() => {
+    let part = document.querySelector('[role=dialog]');
+    while (part && getComputedStyle(part).opacity === '1') part = part.parentElement;
+    return !part;
+  });
+  await page.mouse.move(0, 0);
+  const axe = new AxeBuilder({ page }).setLegacyMode().withTags(['wcag2a', 'wcag2aa']);
+  expect((await axe.analyze()).violations).toEqual([]);
 }
 
 /** Open apps learn the server's time with their profile. */

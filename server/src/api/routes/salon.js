@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { reschedule } from '../../domain/salon/booking.js';
 import { cancelBooking, reportAbsence } from '../../domain/salon/cancelling.js';
 import { acknowledgePromotion } from '../../domain/salon/outcomes.js';
-import { bookInTurn } from '../../domain/salon/rush.js';
+import { bookInTurn, waitInTurn } from '../../domain/salon/rush.js';
 import { exportVisit, listVisits } from '../../domain/salon/visits.js';
-import { joinWaitlist, leaveWaitlist } from '../../domain/salon/waitlist.js';
+import { leaveWaitlist } from '../../domain/salon/waitlist.js';
 import { readOwnWeek, readWeek } from '../../domain/salon/week.js';
 import { route } from '../route.js';
 import { dateTime, listOf, pageQuery } from '../shapes/common.js';
@@ -91,7 +91,7 @@ export const routes = [
   route(
     'POST /waitlist-places',
     { summary: 'Wait for a full slot', body: bookingInput, returns: waitlistPlace, status: 201 },
-    ({ context, body }) => joinWaitlist(context, body),
+    ({ context, body }) => waitInTurn(context, body),
   ),
   route('DELETE /waitlist-places/:id', { summary: 'Leave a waitlist' }, ({ context, params }) =>
     leaveWaitlist(context, params.id),

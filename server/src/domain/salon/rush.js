@@ -1,5 +1,6 @@
 import { bookSlot } from './booking.js';
 import { SLOT_FULL } from './slots.js';
+import { joinWaitlist } from './waitlist.js';
 
 /** By the id of each full slot still to come, everyone who has or had a booking in it. */
 async function readFullSlots({ db, now }) {
@@ -40,15 +41,22 @@ function createLine() {
     }
   }
 
-  return function join(context, input) {
+  function inTurn(work) {
     const ticket = ++arrivals;
-    const turn = lastTurn.then(() => serve(ticket, context, input));
+    const turn = lastTurn.then(() => work(ticket));
     lastTurn = turn.catch(() => {});
     return turn;
-  };
+  }
+
+  return { inTurn, book: (context, input) => inTurn((ticket) => serve(ticket, context, input)) };
 }
 
 /** `bookSlot` for a request, in order of arrival. Never call it inside a transaction. */
 export function bookInTurn(context, input) {
-  return context.services.part(createLine)(context, input);
+  return context.services.part(createLine).book(context, input);
+}
+
+/** The rush's second wave. Waiting here, and not on the lock, leaves the connections to others. */
+export function waitInTurn(context, input) {
+  return context.services.part(createLine).inTurn(() => joinWaitlist(context, input));
 }
