@@ -1,7 +1,8 @@
 import { MAX_FILE_BYTES, inMegabytes } from '@companion/rules/imports/limits';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ApiError } from '../api/http';
 import { importFile, previewFile } from '../api/imports';
+import { releasePickedFile } from '../device/pickedFile';
 import { t } from '../i18n/translate';
 import { useAction } from './useAction';
 
@@ -40,6 +41,9 @@ export function useFileImport(kind) {
   );
 
   const { file, choices, questions, preview } = state;
+  // The file may hold everyone's pay, which must not stay on the phone.
+  useEffect(() => file && (() => releasePickedFile(file)), [file]);
+
   return {
     ...state,
     isReading: previewing.isBusy,

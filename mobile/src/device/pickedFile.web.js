@@ -1,0 +1,3 @@
+export function releasePickedFile({ uri }) {
+  URL.revokeObjectURL(uri);
+}
