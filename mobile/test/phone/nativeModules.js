@@ -57,7 +57,7 @@ jest.mock('@legendapp/list/react-native', () => {
     useImperativeHandle(ref, () => ({
       scrollToIndex: nothing,
       scrollToEnd: nothing,
-      getState: () => ({}),
+      getState: () => ({ listen: () => nothing }),
     }));
     return (
       <FlatList

@@ -1,5 +1,6 @@
 import { usePathname } from 'expo-router';
 import { useDrawerStatus } from 'expo-router/drawer';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +19,36 @@ import { Text } from '../ui/Text';
 
 const SECTIONS = [['top', 'service'], ['desk'], ['account']];
 
+// Memoised, because the drawer is drawn again at every move and every arriving message.
+const Entry = memo(function Entry({
+  name,
+  path,
+  icon,
+  count,
+  isCurrent,
+  isOnShow,
+  isHidden,
+  navigation,
+}) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <Row
+      title={t(`destinations.${name}.name`)}
+      tone={isCurrent ? 'onSelected' : 'text'}
+      leading={<Icon name={icon} size={24} tone={isCurrent ? 'onSelected' : 'quiet'} />}
+      trailing={<Badge count={count} />}
+      aria-current={isCurrent && 'page'}
+      tabIndex={isHidden ? -1 : 0}
+      onPress={() => {
+        navigation.closeDrawer();
+        if (!isOnShow) switchTo(path);
+      }}
+      style={[styles.item, isCurrent && { backgroundColor: colors.selected }]}
+    />
+  );
+});
+
 export function DrawerMenu({ navigation }) {
   const { t } = useTranslation();
   const colors = useColors();
@@ -33,19 +64,16 @@ export function DrawerMenu({ navigation }) {
   function renderDestination({ key, path, icon }) {
     const isCurrent = `${pathname}/`.startsWith(`${path}/`) || destinationOf(pathname).key === key;
     return (
-      <Row
+      <Entry
         key={key}
-        title={t(`destinations.${key}.name`)}
-        tone={isCurrent ? 'onSelected' : 'text'}
-        leading={<Icon name={icon} size={24} tone={isCurrent ? 'onSelected' : 'quiet'} />}
-        trailing={<Badge count={counts[key]} />}
-        aria-current={isCurrent && 'page'}
-        tabIndex={isHidden ? -1 : 0}
-        onPress={() => {
-          navigation.closeDrawer();
-          if (path !== pathname) switchTo(path);
-        }}
-        style={[styles.item, isCurrent && { backgroundColor: colors.selected }]}
+        name={key}
+        path={path}
+        icon={icon}
+        count={counts[key]}
+        isCurrent={isCurrent}
+        isOnShow={path === pathname}
+        isHidden={isHidden}
+        navigation={navigation}
       />
     );
   }

@@ -1,6 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHeldWhileCovered } from '../../hooks/useHeldWhileCovered';
 import { Hint } from './Hint';
 import { Loaded } from './Loaded';
 
@@ -21,7 +22,7 @@ export function QueryList({ query, items, hint, header, cards, renderItem, ...pr
     setRefreshing(false);
   }
 
-  return (
+  return useHeldWhileCovered(
     <LegendList
       data={(query.data && (items ?? query.data.items)) ?? []}
       renderItem={({ item, index }) => (
@@ -40,7 +41,7 @@ export function QueryList({ query, items, hint, header, cards, renderItem, ...pr
       style={styles.list}
       contentContainerStyle={cards ? styles.padded : undefined}
       {...props}
-    />
+    />,
   );
 }
 
