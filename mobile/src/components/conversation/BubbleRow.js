@@ -1,4 +1,4 @@
-import { memo, useCallback, useRef } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { nudge } from '../../device/haptics';
@@ -8,7 +8,7 @@ import { Flash } from './Flash';
 import { MenuButton } from './MenuButton';
 import { Refusal } from './Refusal';
 import { SelectionCover } from './SelectionCover';
-import { SwipeToReply } from './SwipeToReply';
+import { Swipeable } from './SwipeToReply';
 import { useOpenConversation, useView } from './viewState';
 
 const AVATAR_SIZE = 32;
@@ -46,17 +46,15 @@ function useMenuGestures(message, isOwn) {
   return { bubbleRef, openMenu, gestures };
 }
 
-/** `delivery` is null on other people's messages. With `swipes` off, a mouse selects text. */
+/** `delivery` is null on other people's messages. */
 export const BubbleRow = memo(function BubbleRow({
   message,
   delivery,
   startsRun,
   endsRun,
   isGroup,
-  swipes,
 }) {
   const { t } = useTranslation();
-  const { actions } = useOpenConversation();
   const isOwn = Boolean(delivery);
   const isLive = Boolean(message.id) && !message.deletedAt;
   const showsSender = isGroup && !isOwn;
@@ -65,7 +63,6 @@ export const BubbleRow = memo(function BubbleRow({
     view.highlight?.seq === message.seq ? view.highlight : null,
   );
   const { bubbleRef, openMenu, gestures } = useMenuGestures(message, isOwn);
-  const reply = useCallback(() => actions.reply(message), [actions, message]);
 
   const line = (
     <Pressable
@@ -112,14 +109,7 @@ export const BubbleRow = memo(function BubbleRow({
       style={startsRun && styles.apart}
     >
       {highlight ? <Flash occasion={highlight} /> : null}
-      {swipes ? (
-        // A voice note's own drag seeks.
-        <SwipeToReply enabled={isLive && message.kind !== 'voice'} onReply={reply}>
-          {line}
-        </SwipeToReply>
-      ) : (
-        line
-      )}
+      <Swipeable message={message}>{line}</Swipeable>
       {isSelecting && isLive ? <SelectionCover message={message} /> : null}
     </View>
   );

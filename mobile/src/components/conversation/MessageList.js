@@ -1,10 +1,11 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { useCallback, useDeferredValue, useMemo, useRef } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { hasMouse } from '../../device/desktop';
+import { useHeldWhileCovered } from '../../hooks/useHeldWhileCovered';
 import { useMe } from '../../stores/account';
 import { useQueued } from '../../stores/chat/outbox';
 import { loadNewer, loadOlder } from '../../stores/chat/threads';
@@ -14,6 +15,7 @@ import { ListButtons } from './ListButtons';
 import { DayPill, SystemLine, UnreadDivider } from './Markers';
 import { BubbleRow } from './BubbleRow';
 import { PagingEdge } from './PagingEdge';
+import { SwipeArea } from './SwipeToReply';
 import { WallpaperNote } from './WallpaperNote';
 import { UNREAD_KEY, buildRows } from './rows';
 import { SEEN, useReading } from './useReading';
@@ -41,28 +43,29 @@ function useRows({ id, othersReadSeq }, { messages, hasOlder, hasNewer }) {
   const unread = useStore(useOpenConversation().timeline.store, (state) => state.unread);
   const queued = useQueued(id);
   const myId = useMe().id;
+  const [edges] = useState(() => new WeakSet());
   return useMemo(() => {
     const shown = hasNewer ? messages : [...messages, ...queued];
-    return buildRows(shown, { myId, hasOlder, othersReadSeq, unread });
-  }, [messages, queued, myId, hasOlder, hasNewer, othersReadSeq, unread]);
+    return buildRows(shown, { myId, hasOlder, othersReadSeq, unread, edges });
+  }, [messages, queued, myId, hasOlder, hasNewer, othersReadSeq, unread, edges]);
 }
 
 function useRowRenderer(isGroup) {
-  const swipes = !useIsWide() || !hasMouse;
   return useCallback(
     ({ item: { type, key: _key, ...row } }) => {
       if (type === 'day') return <DayPill time={row.time} />;
       if (type === 'unread') return <UnreadDivider />;
       if (type === 'system') return <SystemLine message={row.message} />;
-      return <BubbleRow {...row} isGroup={isGroup} swipes={swipes} />;
+      return <BubbleRow {...row} isGroup={isGroup} />;
     },
-    [isGroup, swipes],
+    [isGroup],
   );
 }
 
 export function MessageList({ conversation, thread, placement }) {
   const { t } = useTranslation();
   const { timeline, view } = useOpenConversation();
+  const isWide = useIsWide();
   const { id } = conversation;
   const { hasOlder, hasNewer } = thread;
   const rows = useRows(conversation, thread);
@@ -90,37 +93,39 @@ export function MessageList({ conversation, thread, placement }) {
     return <PagingEdge hasFailed={Boolean(thread.error)} onRetry={() => load(id)} />;
   }
 
-  return (
+  return useHeldWhileCovered(
     <View role="region" aria-label={t('conversation.list.label')} style={styles.fill}>
-      <LegendList
-        key={placement.key}
-        ref={timeline.listRef}
-        data={rows}
-        keyExtractor={keyOfRow}
-        itemsAreEqual={shallow}
-        renderItem={renderRow}
-        extraData={renderRow}
-        recycleItems={false}
-        estimatedItemSize={56}
-        {...start}
-        alignItemsAtEnd
-        maintainVisibleContentPosition
-        maintainScrollAtEnd={!hasNewer && !hadNewer && FOLLOW_THE_END}
-        onStartReached={() => hasOlder && loadOlder(id)}
-        onStartReachedThreshold={SCREENS_AHEAD}
-        onEndReached={() => hasNewer && loadNewer(id)}
-        onEndReachedThreshold={SCREENS_AHEAD}
-        viewabilityConfig={SEEN}
-        onViewableItemsChanged={noteSeen}
-        onUserScroll={noteBrowsing}
-        onFirstVisibleItemChanged={nameTheDay}
-        ListHeaderComponent={hasOlder ? edge(loadOlder) : null}
-        ListFooterComponent={hasNewer ? edge(loadNewer) : null}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        style={styles.fill}
-        contentContainerStyle={styles.content}
-      />
+      <SwipeArea enabled={!isWide || !hasMouse}>
+        <LegendList
+          key={placement.key}
+          ref={timeline.listRef}
+          data={rows}
+          keyExtractor={keyOfRow}
+          itemsAreEqual={shallow}
+          renderItem={renderRow}
+          extraData={renderRow}
+          recycleItems={false}
+          estimatedItemSize={64}
+          {...start}
+          alignItemsAtEnd
+          maintainVisibleContentPosition
+          maintainScrollAtEnd={!hasNewer && !hadNewer && FOLLOW_THE_END}
+          onStartReached={() => hasOlder && loadOlder(id)}
+          onStartReachedThreshold={SCREENS_AHEAD}
+          onEndReached={() => hasNewer && loadNewer(id)}
+          onEndReachedThreshold={SCREENS_AHEAD}
+          viewabilityConfig={SEEN}
+          onViewableItemsChanged={noteSeen}
+          onUserScroll={noteBrowsing}
+          onFirstVisibleItemChanged={nameTheDay}
+          ListHeaderComponent={hasOlder ? edge(loadOlder) : null}
+          ListFooterComponent={hasNewer ? edge(loadNewer) : null}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={styles.content}
+        />
+      </SwipeArea>
       {rows.length === 0 ? (
         <View style={[StyleSheet.absoluteFill, styles.empty]}>
           <WallpaperNote text={t('conversation.empty')} />
@@ -128,7 +133,7 @@ export function MessageList({ conversation, thread, placement }) {
       ) : null}
       <FloatingDay ref={floatingDay} />
       <ListButtons unreadCount={conversation.unreadCount} hasNewer={hasNewer} />
-    </View>
+    </View>,
   );
 }
 

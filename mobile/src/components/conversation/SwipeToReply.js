@@ -1,62 +1,85 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { nudge } from '../../device/haptics';
 import { useColors } from '../../theme/useColors';
 import { Icon } from '../ui/Icon';
+import { useOpenConversation, useView } from './viewState';
 
 const REPLY_DISTANCE = 56;
 const FURTHEST = 80;
 
-function Arrow({ shift }) {
-  const opacity = shift.interpolate({ inputRange: [-REPLY_DISTANCE, 0], outputRange: [1, 0] });
-  return (
-    <Animated.View style={[styles.arrow, { opacity, backgroundColor: useColors().otherBubble }]}>
-      <Icon name="reply" size={20} tone="accent" />
-    </Animated.View>
-  );
+/** Leftwards, because a swipe to the right goes back on iOS. */
+function createSwipe({ view, actions }) {
+  const pull = new Animated.Value(0);
+  pull.addListener(({ value }) => view.setState({ pull: value }));
+  const isFarEnough = () => view.getState().pull >= REPLY_DISTANCE;
+
+  return Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX(-12)
+    .failOffsetX(12)
+    .failOffsetY([-12, 12])
+    .onStart(() => view.setState(({ touched }) => ({ swiped: touched })))
+    .onUpdate(({ translationX }) => {
+      if (!view.getState().swiped) return;
+      if (!isFarEnough() && -translationX >= REPLY_DISTANCE) nudge();
+      pull.setValue(Math.max(0, Math.min(FURTHEST, -translationX)));
+    })
+    .onEnd((_event, isCompleted) => {
+      if (isCompleted && isFarEnough()) actions.reply(view.getState().swiped);
+      Animated.timing(pull, { toValue: 0, duration: 140, useNativeDriver: false }).start();
+    })
+    .onFinalize(() => view.setState({ touched: null }));
 }
 
-/** Leftwards, because a swipe to the right goes back on iOS. */
-export function SwipeToReply({ enabled, onReply, children }) {
-  const [shift] = useState(() => new Animated.Value(0));
-  const [isSwiping, setSwiping] = useState(false);
-
-  const swipe = useMemo(() => {
-    // An object, because Reanimated's compiler gives each callback its own copy of a variable.
-    const drag = { isFarEnough: false };
-    return Gesture.Pan()
-      .enabled(enabled)
-      .runOnJS(true)
-      .activeOffsetX(-12)
-      .failOffsetX(12)
-      .failOffsetY([-12, 12])
-      .onStart(() => setSwiping(true))
-      .onUpdate(({ translationX }) => {
-        if (!drag.isFarEnough && translationX <= -REPLY_DISTANCE) nudge();
-        drag.isFarEnough = translationX <= -REPLY_DISTANCE;
-        shift.setValue(Math.min(0, Math.max(-FURTHEST, translationX)));
-      })
-      .onEnd((_event, isCompleted) => {
-        if (drag.isFarEnough && isCompleted) onReply();
-        drag.isFarEnough = false;
-        Animated.timing(shift, { toValue: 0, duration: 140, useNativeDriver: false }).start(() =>
-          setSwiping(false),
-        );
-      });
-  }, [enabled, onReply, shift]);
-
+/** One gesture serves the whole list, since one for each row made a chat slow to open. */
+export function SwipeArea({ enabled, children }) {
+  const parts = useOpenConversation();
+  const swipe = useMemo(() => createSwipe(parts).enabled(enabled), [parts, enabled]);
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View collapsable={false} style={styles.track}>
-        {isSwiping ? <Arrow shift={shift} /> : null}
-        <Animated.View style={{ transform: [{ translateX: shift }] }}>{children}</Animated.View>
+    <GestureDetector gesture={swipe} touchAction="pan-y" userSelect={enabled ? 'none' : 'auto'}>
+      <View collapsable={false} style={styles.area}>
+        {children}
       </View>
     </GestureDetector>
   );
 }
 
+function Arrow({ pull }) {
+  const opacity = Math.min(1, pull / REPLY_DISTANCE);
+  return (
+    <View style={[styles.arrow, { opacity, backgroundColor: useColors().otherBubble }]}>
+      <Icon name="reply" size={20} tone="accent" />
+    </View>
+  );
+}
+
+/** Follows a swipe that began on it. */
+export function Swipeable({ message, children }) {
+  const { view } = useOpenConversation();
+  const pull = useView((state) => (state.swiped === message ? state.pull : 0));
+
+  function noteTouch() {
+    // A voice note's own drag seeks.
+    const canReply = message.id && !message.deletedAt && message.kind !== 'voice';
+    view.setState({ touched: canReply ? message : null });
+    return false;
+  }
+
+  return (
+    <View
+      onStartShouldSetResponderCapture={noteTouch}
+      style={[styles.track, pull > 0 && { transform: [{ translateX: -pull }] }]}
+    >
+      {children}
+      {pull > 0 ? <Arrow pull={pull} /> : null}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  track: { justifyContent: 'center' },
-  arrow: { position: 'absolute', right: 12, padding: 6, borderRadius: 16 },
+  area: { flex: 1 },
+  track: { justifyContent: 'center', touchAction: 'pan-y pinch-zoom' },
+  arrow: { position: 'absolute', right: -44, padding: 6, borderRadius: 16 },
 });

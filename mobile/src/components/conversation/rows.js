@@ -34,9 +34,12 @@ function continuesRun(above, row) {
 /**
  * Lays out sent and queued messages, oldest first, as rows of the types `day`, `unread`, `system`
  * and `message`. `unread` is the range `{ after, until }` of what was new on opening, or null.
+ * `edges` remembers each message that has been the oldest loaded. It goes on starting a run, since
+ * losing its sender's name would shift the rows below it.
  */
-export function buildRows(messages, { myId, hasOlder, othersReadSeq, unread }) {
+export function buildRows(messages, { myId, hasOlder, othersReadSeq, unread, edges }) {
   const rows = [];
+  if (hasOlder && messages.length > 0) edges.add(messages[0]);
   // Whether the first of a partial history begins its day is not known yet.
   let lastDay = hasOlder && messages.length > 0 ? momentOf(messages[0]).day : null;
   let owesDivider = Boolean(unread) && !(hasOlder && messages[0]?.seq > unread.after + 1);
@@ -64,7 +67,7 @@ export function buildRows(messages, { myId, hasOlder, othersReadSeq, unread }) {
     const delivery = isOwn ? deliveryOf(message, othersReadSeq) : null;
     const row = { type: 'message', key, time, message, senderId, delivery, endsRun: true };
     const above = rows.at(-1);
-    row.startsRun = !continuesRun(above, row);
+    row.startsRun = edges.has(message) || !continuesRun(above, row);
     if (!row.startsRun) above.endsRun = false;
     rows.push(row);
   }

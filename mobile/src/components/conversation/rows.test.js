@@ -16,8 +16,9 @@ function thread(...lines) {
 }
 
 function outline(messages, view) {
-  return buildRows(messages, { ...VIEW, ...view }).map(({ type, message, startsRun, endsRun }) =>
-    type === 'message' ? `${startsRun ? '(' : ''}${message.seq}${endsRun ? ')' : ''}` : type,
+  return buildRows(messages, { ...VIEW, edges: new Set(), ...view }).map(
+    ({ type, message, startsRun, endsRun }) =>
+      type === 'message' ? `${startsRun ? '(' : ''}${message.seq}${endsRun ? ')' : ''}` : type,
   );
 }
 
@@ -37,6 +38,13 @@ describe('the rows of a conversation', () => {
 
   test('the first of a partial history claims no day, since earlier ones may share it', () => {
     expect(outline(thread(['ben', '09T10:00']), { hasOlder: true })).toEqual(['(1)']);
+  });
+
+  test('a row keeps its shape when older messages load above it', () => {
+    const messages = thread(['ben', '09T10:00'], ['ben', '09T10:01'], ['ben', '09T10:02']);
+    const edges = new Set();
+    expect(outline(messages.slice(1), { hasOlder: true, edges })).toEqual(['(2', '3)']);
+    expect(outline(messages, { edges })).toEqual(['day', '(1)', '(2', '3)']);
   });
 
   test('the divider skips own, deleted and system messages, and ignores later arrivals', () => {
@@ -59,7 +67,8 @@ describe('the rows of a conversation', () => {
   test('a queued message keeps its key once sent, and never shares it with a colleague’s', () => {
     const [theirs, sent] = thread(['ben', '09T10:00', { clientId: 'c2' }], ['ana', '09T10:01']);
     const queued = { clientId: 'c2', queuedAt: sent.sentAt, status: 'waiting' };
-    const last = (message, view) => buildRows([theirs, message], { ...VIEW, ...view }).slice(-2);
+    const last = (message, view) =>
+      buildRows([theirs, message], { ...VIEW, edges: new Set(), ...view }).slice(-2);
 
     expect(last(queued)).toMatchObject([{ key: 'm1' }, { key: 'c2', delivery: 'waiting' }]);
     expect(last(sent)[1]).toMatchObject({ key: 'c2', delivery: 'sent' });

@@ -16,6 +16,10 @@ export function createViewState(replyTo = null) {
     /** `{ name, … }`: the menu or sheet that is open. */
     overlay: null,
     isSearching: false,
+    /** The message under the finger, the one being swiped, and how far. */
+    touched: null,
+    swiped: null,
+    pull: 0,
   }));
 }
 
