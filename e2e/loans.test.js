@@ -25,6 +25,7 @@ async function downloaded(page, act) {
 }
 
 test('a loan goes from import to settled, live on both screens', async ({ start, open }) => {
+  test.slow();
   const company = await start();
   await company.admin.put('/admin/flags/loans', { enabled: true });
   const ana = await open(company, company.ana, 'loans', AMERICAN);

@@ -20,34 +20,40 @@ function Entry({ entry, onReverse }) {
     isReversed && t('loans.ledger.reversed'),
     interest !== 0 && t('loans.ledger.interest', { amount: money.format(Math.abs(interest)) }),
     entry.reference,
-    entry.note,
   );
 
   return (
-    <Row
-      title={title}
-      detail={detail}
-      style={onReverse && styles.withButton}
-      trailing={
-        <View style={styles.end}>
-          <Text
-            weight="medium"
-            tone={isReversed ? 'quiet' : 'text'}
-            style={isReversed && styles.struck}
-          >
-            {money.format(principal + interest)}
-          </Text>
-          {onReverse ? (
-            <IconButton
-              icon="undo-variant"
-              label={t('finance.loan.reverseOf', { entry: title })}
-              disabled={!stands}
-              onPress={() => onReverse(entry)}
-            />
-          ) : null}
-        </View>
-      }
-    />
+    <>
+      <Row
+        title={title}
+        detail={detail}
+        style={onReverse && styles.withButton}
+        trailing={
+          <View style={styles.end}>
+            <Text
+              weight="medium"
+              tone={isReversed ? 'quiet' : 'text'}
+              style={isReversed && styles.struck}
+            >
+              {money.format(principal + interest)}
+            </Text>
+            {onReverse ? (
+              <IconButton
+                icon="undo-variant"
+                label={t('finance.loan.reverseOf', { entry: title })}
+                disabled={!stands}
+                onPress={() => onReverse(entry)}
+              />
+            ) : null}
+          </View>
+        }
+      />
+      {entry.note ? (
+        <Text variant="detail" selectable style={styles.note}>
+          {entry.note}
+        </Text>
+      ) : null}
+    </>
   );
 }
 
@@ -69,5 +75,6 @@ export function Ledger({ entries, onReverse }) {
 const styles = StyleSheet.create({
   end: { flexDirection: 'row', alignItems: 'center' },
   withButton: { paddingRight: 4 },
+  note: { paddingHorizontal: 16, paddingBottom: 10, marginTop: -6 },
   struck: { textDecorationLine: 'line-through' },
 });
