@@ -1,5 +1,6 @@
 import { millis } from '@companion/rules/common/durations';
 import { slotsOf, stretchesOf } from '@companion/rules/rooms/slots';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOffice } from '../../hooks/useOffice';
@@ -41,8 +42,7 @@ function Bar({ taken, day: { now, today } }) {
   );
 }
 
-/** One room's day: its bookings as bars, under a slot to tap for each half hour that is left. */
-export function TimelineTrack({ room, day, onPick }) {
+function Track({ room, day, onPick }) {
   const { calendar } = useOffice();
   const [me, colors] = [useMe(), useColors()];
   const { today, soonest } = day;
@@ -76,6 +76,18 @@ export function TimelineTrack({ room, day, onPick }) {
     </View>
   );
 }
+
+// Every event makes the rooms anew, and only the row that it concerns should be drawn again.
+function looksTheSame(before, next) {
+  return (
+    before.day.now === next.day.now &&
+    before.onPick === next.onPick &&
+    JSON.stringify(before.room) === JSON.stringify(next.room)
+  );
+}
+
+/** One room's day: its bookings as bars, under a slot to tap for each half hour that is left. */
+export const TimelineTrack = memo(Track, looksTheSame);
 
 const styles = StyleSheet.create({
   track: { height: ROW_HEIGHT, borderBottomWidth: 1 },

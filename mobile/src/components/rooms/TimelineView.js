@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { useMe } from '../../stores/account';
 import { Hint } from '../ui/Hint';
 import { IconButton } from '../ui/IconButton';
 import { OfficeTimeNote } from '../ui/OfficeTimeNote';
 import { QueryList } from '../ui/QueryList';
 import { DayRows } from './DayRows';
-import { slotPicker } from './pickSlot';
 import { RoomCard } from './RoomCard';
 import { TimelineGrid } from './TimelineGrid';
+import { useSlotPicker } from './useSlotPicker';
 
 // Beyond this the grid's fixed rows would clip their text.
 const LARGEST_GRID_TEXT = 1.25;
@@ -18,7 +17,7 @@ export function TimelineView({ query, rooms, filters, onDraft }) {
   const { t } = useTranslation();
   const day = query.data;
   const [isList, setIsList] = useState(useWindowDimensions().fontScale > LARGEST_GRID_TEXT);
-  const onPick = slotPicker(useMe(), day.today, onDraft);
+  const onPick = useSlotPicker(day, onDraft);
 
   function body() {
     if (rooms.length === 0) return <Hint icon="filter-off-outline" message={t('rooms.noMatch')} />;

@@ -2,7 +2,7 @@ import { HOUR, MINUTE } from '@companion/rules/common/durations';
 import { stateOf } from '@companion/rules/rooms/availability';
 import { t } from '../../i18n/translate';
 
-export const EQUIPMENT_ICONS = {
+const EQUIPMENT_ICONS = {
   screen: 'television',
   video: 'video-outline',
   whiteboard: 'presentation',
@@ -15,7 +15,7 @@ export function equipmentOption(item) {
   return { value: item, label: t(`rooms.equipment.${item}`), icon: EQUIPMENT_ICONS[item] };
 }
 
-export function lengthInWords(length) {
+function lengthInWords(length) {
   const parts = { hours: Math.floor(length / HOUR), minutes: (length % HOUR) / MINUTE };
   if (parts.hours === 0) return t('rooms.length.minutes', parts);
   return t(parts.minutes === 0 ? 'rooms.length.hours' : 'rooms.length.both', parts);

@@ -8,17 +8,16 @@ import { DayRows } from '../../components/rooms/DayRows';
 import { DoorActions } from '../../components/rooms/DoorActions';
 import { draftOf } from '../../components/rooms/drafts';
 import { FavouriteButton } from '../../components/rooms/FavouriteButton';
-import { slotPicker } from '../../components/rooms/pickSlot';
 import { RoomDetails } from '../../components/rooms/RoomDetails';
 import { RoomState } from '../../components/rooms/RoomState';
 import { useRoomsToday } from '../../components/rooms/useRoomsToday';
+import { useSlotPicker } from '../../components/rooms/useSlotPicker';
 import { Card } from '../../components/ui/Card';
 import { Hint } from '../../components/ui/Hint';
 import { Loaded } from '../../components/ui/Loaded';
 import { OfficeTimeNote } from '../../components/ui/OfficeTimeNote';
 import { Section } from '../../components/ui/Section';
 import { switchTo } from '../../navigation/moves';
-import { useMe } from '../../stores/account';
 
 /** An alert that a slot is free links here with its times, of which the rest is offered. */
 function draftInLink({ id, start, end }, { soonest, today }) {
@@ -29,8 +28,9 @@ function draftInLink({ id, start, end }, { soonest, today }) {
 
 function Room({ room, day, isAtDoor }) {
   const { t } = useTranslation();
-  const [me, params] = [useMe(), useLocalSearchParams()];
+  const params = useLocalSearchParams();
   const [draft, setDraft] = useState(() => draftInLink(params, day));
+  const onPick = useSlotPicker(day, setDraft);
 
   return (
     <>
@@ -41,7 +41,7 @@ function Room({ room, day, isAtDoor }) {
       <OfficeTimeNote />
       <Section title={t('dates.today')}>
         <Card flush>
-          <DayRows room={room} day={day} onPick={slotPicker(me, day.today, setDraft)} />
+          <DayRows room={room} day={day} onPick={onPick} />
         </Card>
       </Section>
       {draft ? <BookingSheet draft={draft} day={day} onClose={() => setDraft(null)} /> : null}
