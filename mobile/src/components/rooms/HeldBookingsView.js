@@ -7,15 +7,14 @@ import { cancelAnyBooking } from '../../api/roomsAdmin';
 import { useNow } from '../../hooks/useNow';
 import { useQuery } from '../../hooks/useQuery';
 import { useServerForm } from '../../hooks/useServerForm';
-import { confirmDiscard, showToast } from '../../stores/overlays';
+import { showToast } from '../../stores/overlays';
 import { heldBookingsQuery } from '../../stores/roomsAdmin';
-import { SubmitButton } from '../form/SubmitButton';
+import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { QueryList } from '../ui/QueryList';
 import { SearchField } from '../ui/SearchField';
-import { Sheet } from '../ui/Sheet';
 import { HeldBookingRow } from './HeldBookingRow';
 
 function CancelSheet({ booking, onClose }) {
@@ -31,10 +30,11 @@ function CancelSheet({ booking, onClose }) {
   });
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={t('rooms.cancel.question')}
-      onClose={async () => (!form.isDirty || (await confirmDiscard())) && onClose()}
-      footer={<SubmitButton form={form} destructive label={t('rooms.cancel.action')} />}
+      submit={{ destructive: true, label: t('rooms.cancel.action') }}
+      onClose={onClose}
     >
       <Card flush>
         <HeldBookingRow booking={booking} />
@@ -45,7 +45,7 @@ function CancelSheet({ booking, onClose }) {
         label={t('rooms.admin.reason')}
         note={t('rooms.admin.cancelReasonNote')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 
