@@ -1,19 +1,8 @@
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useResolved } from '../../hooks/useResolved';
-import { t } from '../../i18n/translate';
 import { closeViewer, useViewer } from '../../stores/media';
-import { showToast } from '../../stores/overlays';
-
-async function loadViewer() {
-  try {
-    const { Viewer } = await import('./Viewer');
-    return Viewer;
-  } catch {
-    closeViewer();
-    showToast(t('errors.unreachable'));
-  }
-}
+import { loadViewer } from './loadViewer';
 
 function LoadedViewer(props) {
   const { data: Viewer } = useResolved(loadViewer);
