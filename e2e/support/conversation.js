@@ -23,7 +23,7 @@ export function bubble(page, text) {
 
 /** The list's scrolling element. */
 export function scroller(page) {
-  return page.getByRole('region', { name: 'Messages' }).locator('> div').first();
+  return page.getByRole('region', { name: 'Messages' }).locator('[style*="overflow"]').first();
 }
 
 export function tick(row, name) {

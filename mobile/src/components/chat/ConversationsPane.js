@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useHeldWhileCovered } from '../../hooks/useHeldWhileCovered';
 import { useConnection } from '../../live/connection';
 import { isUnread } from '../../stores/chat/summary';
 import { prefetchThreads } from '../../stores/chat/threads';
@@ -134,7 +135,7 @@ export function ConversationsPane({ selectedId }) {
       };
   const showsArchiveRow = !isInArchive && filter === 'all' && archived.length > 0;
 
-  return (
+  return useHeldWhileCovered(
     <View style={[styles.pane, { backgroundColor: useColors().chatBar }]}>
       <Header tone="chatBar" showsOffline={!isBeside} {...header} />
       <StrandedMessage />
@@ -162,7 +163,7 @@ export function ConversationsPane({ selectedId }) {
         />
       )}
       {inMenu ? <ConversationMenu conversation={inMenu} onClose={() => setMenuId(null)} /> : null}
-    </View>
+    </View>,
   );
 }
 

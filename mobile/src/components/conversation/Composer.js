@@ -1,5 +1,5 @@
 import { MAX_TEXT_LENGTH } from '@companion/rules/chat/limits';
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { memo, useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { fitToText, hasMouse, oneLineAtFirst } from '../../device/desktop';
@@ -24,14 +24,14 @@ function pressKey(event, handlers) {
   handlers[event.key]();
 }
 
-export function Composer({ conversation, onSent, onEditLast }) {
+export const Composer = memo(function Composer({ conversationId, isGroup }) {
   const { t } = useTranslation();
   const colors = useColors();
   const isWide = useIsWide();
   const { view } = useOpenConversation();
   const inputRef = useRef(null);
-  const composition = useComposition(conversation.id, onSent);
-  const mentioning = useMentioning(conversation, composition, inputRef);
+  const composition = useComposition(conversationId);
+  const mentioning = useMentioning({ id: conversationId, isGroup }, composition, inputRef);
   const { words, write, replyTo, editing, sendFiles } = composition;
 
   const trimmed = words.text.trim();
@@ -56,7 +56,7 @@ export function Composer({ conversation, onSent, onEditLast }) {
   const keys = {
     Enter: (isWide || hasMouse) && submit,
     Escape: subjectId && cancel,
-    ArrowUp: !words.text && onEditLast,
+    ArrowUp: !words.text && composition.editLast,
     ...mentioning.keys,
   };
 
@@ -96,7 +96,7 @@ export function Composer({ conversation, onSent, onEditLast }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   composer: { borderTopWidth: 1 },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useColors } from '../../theme/useColors';
+import { Badge } from '../ui/Badge';
 import { IconButton } from '../ui/IconButton';
 import { useOpenConversation } from './viewState';
 
@@ -24,11 +25,12 @@ function useIsAtEnd({ store, listRef }) {
   return isAtEnd;
 }
 
-function FloatingButton(props) {
+function FloatingButton({ count, ...props }) {
   const colors = useColors();
   return (
     <View style={[styles.disc, { backgroundColor: colors.chatBar, borderColor: colors.border }]}>
       <IconButton tone="quiet" {...props} />
+      <Badge count={count} style={styles.count} />
     </View>
   );
 }
@@ -56,7 +58,7 @@ export function ListButtons({ unreadCount: count, hasNewer }) {
           label={t(count ? 'conversation.list.latestUnread' : 'conversation.list.latest', {
             count,
           })}
-          onPress={() => timeline.toLatest({ hasNewer, animated: true })}
+          onPress={() => timeline.toLatest({ animated: true })}
         />
       ) : null}
     </View>
@@ -64,6 +66,7 @@ export function ListButtons({ unreadCount: count, hasNewer }) {
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', right: 10, bottom: 10, gap: 10 },
+  corner: { position: 'absolute', right: 10, bottom: 10, gap: 16 },
+  count: { position: 'absolute', top: -12, alignSelf: 'center', pointerEvents: 'none' },
   disc: { borderRadius: 23, borderWidth: 1 },
 });

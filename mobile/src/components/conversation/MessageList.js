@@ -64,7 +64,7 @@ function useRowRenderer(isGroup) {
 
 export function MessageList({ conversation, thread, placement }) {
   const { t } = useTranslation();
-  const { timeline, view } = useOpenConversation();
+  const { timeline } = useOpenConversation();
   const isWide = useIsWide();
   const { id } = conversation;
   const { hasOlder, hasNewer } = thread;
@@ -80,7 +80,7 @@ export function MessageList({ conversation, thread, placement }) {
 
   function noteBrowsing() {
     browsed.current = placement;
-    if (view.getState().highlight) view.setState({ highlight: null });
+    timeline.takeOver();
   }
 
   function nameTheDay({ item }) {
@@ -105,6 +105,7 @@ export function MessageList({ conversation, thread, placement }) {
           renderItem={renderRow}
           extraData={renderRow}
           recycleItems={false}
+          showImmediately
           estimatedItemSize={64}
           {...start}
           alignItemsAtEnd

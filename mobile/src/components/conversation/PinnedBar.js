@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useQuery } from '../../hooks/useQuery';
@@ -10,7 +10,7 @@ import { Excerpt } from './Excerpt';
 import { useOpenConversation } from './viewState';
 
 /** Shows one pin. A tap goes to it and brings up the next. */
-export function PinnedBar({ conversationId }) {
+export const PinnedBar = memo(function PinnedBar({ conversationId }) {
   const { t } = useTranslation();
   const { timeline, actions } = useOpenConversation();
   const borderColor = useColors().border;
@@ -48,7 +48,7 @@ export function PinnedBar({ conversationId }) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingRight: 4, borderTopWidth: 1 },

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { getThread } from '../../stores/chat/threadStore';
 import { showAround, showLatest } from '../../stores/chat/threads';
 import { showToast } from '../../stores/overlays';
 
@@ -11,12 +12,17 @@ const ROWS_TO_GLIDE = 25;
  */
 export function createTimeline(conversationId, view) {
   const listRef = { current: null };
-  const store = createStore(() => ({ placement: null, unread: null, waysBack: [] }));
+  const store = createStore(() => ({
+    placement: null,
+    isStopgap: false,
+    unread: null,
+    waysBack: [],
+  }));
   let latestMove = 0;
 
-  function place(where) {
+  function place(where, isStopgap = false) {
     latestMove += 1;
-    store.setState({ placement: { ...where, key: latestMove } });
+    store.setState({ placement: { ...where, key: latestMove }, isStopgap });
   }
 
   function glideTo(seq) {
@@ -30,6 +36,7 @@ export function createTimeline(conversationId, view) {
   /** Shows and highlights a message. `from` is the seq to offer a way back to. */
   async function jumpTo(seq, { from } = {}) {
     const move = (latestMove += 1);
+    takeOver();
     if (!glideTo(seq)) {
       try {
         await showAround(conversationId, seq);
@@ -44,21 +51,30 @@ export function createTimeline(conversationId, view) {
     return store.setState({ waysBack: from ? [...waysBack, from] : waysBack });
   }
 
-  function toLatest({ hasNewer, animated }) {
-    store.setState({ waysBack: [] });
+  /** The reader has moved by themselves, so the list stays where they put it. */
+  function takeOver() {
+    store.setState({ isStopgap: false });
     view.setState({ highlight: null });
+  }
+
+  function toLatest({ animated }) {
+    store.setState({ waysBack: [] });
+    takeOver();
     const { distanceFromEnd, scrollLength } = listRef.current?.getState() ?? {};
-    if (!hasNewer && distanceFromEnd < scrollLength * 3)
+    if (!getThread(conversationId)?.hasNewer && distanceFromEnd < scrollLength * 3)
       return listRef.current.scrollToEnd({ animated });
     showLatest(conversationId);
     return place({});
   }
 
-  /** Draws the divider above what is unread now, and starts there unless given a `seq`. */
-  function start({ readSeq, lastSeq, unreadCount }, seq) {
+  /**
+   * Draws the divider above what is unread, and starts there unless given a `seq`. A stopgap shows
+   * what the phone has while that place is still loading, and marks nothing read.
+   */
+  function start({ readSeq, lastSeq, unreadCount }, { seq, isStopgap } = {}) {
     store.setState({ unread: unreadCount > 0 ? { after: readSeq, until: lastSeq } : null });
     if (seq) view.setState({ highlight: { seq } });
-    place(seq ? { seq } : { unread: unreadCount > 0 });
+    place(seq ? { seq } : { unread: unreadCount > 0 }, isStopgap);
   }
 
   /** Whoever scrolls back to a reply by hand needs no button to take them there. */
@@ -68,5 +84,5 @@ export function createTimeline(conversationId, view) {
       store.setState({ waysBack: waysBack.filter((seq) => !seqs.includes(seq)) });
   }
 
-  return { store, listRef, start, jumpTo, toLatest, notePassed };
+  return { store, listRef, start, jumpTo, toLatest, takeOver, notePassed };
 }

@@ -1,8 +1,11 @@
+import { canEdit } from '@companion/rules/chat/messages';
 import { useEffect, useState } from 'react';
 import { useAction } from '../../hooks/useAction';
+import { serverNow, useMe } from '../../stores/account';
 import { getDraft, saveDraft } from '../../stores/chat/drafts';
 import { editMessage } from '../../stores/chat/messageActions';
 import { sendFile, sendText } from '../../stores/chat/outbox';
+import { getThread } from '../../stores/chat/threadStore';
 import { reportTyping } from '../../stores/chat/typing';
 import { showToast } from '../../stores/overlays';
 import { finishedText } from './mentions';
@@ -31,8 +34,9 @@ function useRevision(editing, view) {
 }
 
 /** The composer's `words` (`{ text, mentions }`), and how to change and send them. */
-export function useComposition(conversationId, onSent) {
-  const { view } = useOpenConversation();
+export function useComposition(conversationId) {
+  const myId = useMe().id;
+  const { view, timeline, actions } = useOpenConversation();
   const replyTo = useView((state) => state.replyTo);
   const editing = useView((state) => state.editing);
   const [draft, setDraft] = useState(() => wordsOf(getDraft(conversationId)));
@@ -51,7 +55,7 @@ export function useComposition(conversationId, onSent) {
     sendText(conversationId, { ...finishedText(draft), replyTo });
     setDraft(wordsOf(null));
     view.setState({ replyTo: null });
-    onSent();
+    timeline.toLatest({ animated: false });
   }
 
   async function sendFiles(items) {
@@ -60,8 +64,14 @@ export function useComposition(conversationId, onSent) {
       const details = { text: caption || undefined, replyTo: index === 0 ? replyTo : null };
       await sendFile(conversationId, file, details).catch((error) => showToast(error.message));
     }
-    onSent();
+    timeline.toLatest({ animated: false });
   }
 
-  return { ...(editing ? revision : { words: draft, write, submit }), sendFiles, replyTo, editing };
+  function editLast() {
+    const own = getThread(conversationId).messages.filter(({ senderId }) => senderId === myId);
+    if (own.length > 0 && canEdit(own.at(-1), myId, serverNow())) actions.edit(own.at(-1));
+  }
+
+  const writing = editing ? revision : { words: draft, write, submit };
+  return { ...writing, sendFiles, editLast, replyTo, editing };
 }

@@ -6,10 +6,10 @@ import { membersQuery } from '../../stores/chat/queries';
 import { completeMention, suggestMembers } from './mentions';
 
 /** Offers members after an @, and completes the one that is picked. */
-export function useMentioning({ id, type }, { words, write }, inputRef) {
+export function useMentioning({ id, isGroup }, { words, write }, inputRef) {
   const myId = useMe().id;
   const { text } = words;
-  const members = useQuery(membersQuery, { id }, { enabled: type === 'group' }).data?.items ?? [];
+  const members = useQuery(membersQuery, { id }, { enabled: isGroup }).data?.items ?? [];
   // Counted from the end, the caret stays put while typing, whichever event comes first.
   const [afterCaret, setAfterCaret] = useState(0);
   const [choice, setChoice] = useState({});

@@ -1,4 +1,5 @@
 import { useCallback, useContext, useEffect, useRef, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 import { isForeground, onForegroundChange } from '../../device/lifecycle';
 import { OnScreenContext } from '../../hooks/useQuery';
 import { markRead, setOpenConversation } from '../../stores/chat/reading';
@@ -23,16 +24,22 @@ export function useReading(conversation, { messages, hasNewer }) {
   const isOnScreen = useContext(OnScreenContext);
   const isInFront = useSyncExternalStore(onForegroundChange, isForeground);
   const isSearching = useView((view) => view.isSearching);
-  const isWatching = isOnScreen && isInFront && !isSearching;
+  const isStopgap = useStore(timeline.store, (state) => state.isStopgap);
+  const isWatching = isOnScreen && isInFront && !isSearching && !isStopgap;
   const { id } = conversation;
   const newestSeq = hasNewer ? null : (messages.at(-1)?.seq ?? 0);
-  const state = useRef({ isWatching, newestSeq, seenSeq: 0 });
+  const placement = useStore(timeline.store, (state) => state.placement);
+  const state = useRef({ isWatching });
 
   useEffect(() => {
     if (!isOnScreen) return undefined;
     setOpenConversation(id);
     return () => setOpenConversation(null);
   }, [id, isOnScreen]);
+
+  useEffect(() => {
+    Object.assign(state.current, { newestSeq: null, seenSeq: 0 });
+  }, [placement]);
 
   useEffect(() => {
     const before = { ...state.current };
@@ -45,7 +52,7 @@ export function useReading(conversation, { messages, hasNewer }) {
     const isFollowing = timeline.listRef.current?.getState().isWithinMaintainScrollAtEndThreshold;
     if (hasPiledUp && isFollowing && conversation.unreadCount > 0) timeline.start(conversation);
     else if (!before.isWatching) markRead(id, before.seenSeq);
-  }, [id, conversation, timeline, isWatching, newestSeq]);
+  }, [id, conversation, timeline, isWatching, newestSeq, placement]);
 
   return useCallback(
     ({ viewableItems, changed }) => {

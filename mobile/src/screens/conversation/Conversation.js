@@ -1,4 +1,3 @@
-import { canEdit } from '@companion/rules/chat/messages';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +15,6 @@ import { Screen } from '../../components/layout/Screen';
 import { Hint } from '../../components/ui/Hint';
 import { useBackKey } from '../../device/useBackKey';
 import { OnScreenContext } from '../../hooks/useQuery';
-import { serverNow, useMe } from '../../stores/account';
 import { useColors } from '../../theme/useColors';
 import { useOpening } from './useOpening';
 
@@ -31,18 +29,12 @@ function useWayOut({ view, actions }, search) {
 
 export function Conversation({ conversation, seq }) {
   const { t } = useTranslation();
-  const myId = useMe().id;
   const backgroundColor = useColors().wallpaper;
   const { parts, thread, placement } = useOpening(conversation, seq);
   const search = useMessageSearch(conversation.id, parts);
   const header = useHeader(conversation, parts, search);
   const canWrite = canWriteIn(conversation);
   useWayOut(parts, search);
-
-  function editLast() {
-    const last = thread.messages.filter(({ senderId }) => senderId === myId).at(-1);
-    if (last && canEdit(last, myId, serverNow())) parts.actions.edit(last);
-  }
 
   return (
     <OpenConversation value={parts}>
@@ -60,11 +52,7 @@ export function Conversation({ conversation, seq }) {
         {search.isOpen && !search.isListing ? <SearchStepper search={search} /> : null}
         <View style={search.isOpen && styles.hidden}>
           {canWrite ? (
-            <Composer
-              conversation={conversation}
-              onSent={() => parts.timeline.toLatest({ hasNewer: thread.hasNewer, animated: false })}
-              onEditLast={editLast}
-            />
+            <Composer conversationId={conversation.id} isGroup={conversation.type === 'group'} />
           ) : (
             <Hint message={t('conversation.composer.peerLeft', { name: conversation.title })} />
           )}

@@ -27,7 +27,7 @@ function Unavailable({ id, error }) {
 function OpenedById({ id, seq }) {
   const { conversation, error } = useConversation(id);
   if (!conversation) return <Unavailable id={id} error={error} />;
-  const isWithin = Number.isInteger(seq) && seq >= conversation.firstSeq && seq > 0;
+  const isWithin = Number.isInteger(seq) && seq >= conversation.firstSeq;
   return <Conversation conversation={conversation} seq={isWithin ? seq : undefined} />;
 }
 

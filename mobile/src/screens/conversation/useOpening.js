@@ -1,10 +1,12 @@
-import { useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { createActions } from '../../components/conversation/actions';
 import { createTimeline } from '../../components/conversation/timeline';
 import { createViewState, followChanges } from '../../components/conversation/viewState';
 import { getDraft } from '../../stores/chat/drafts';
-import { openThread, useThread } from '../../stores/chat/threads';
+import { getThread } from '../../stores/chat/threadStore';
+import { openThread, prefetchThreads, useThread } from '../../stores/chat/threads';
+import { holds } from '../../stores/chat/window';
 
 function createParts(conversationId) {
   const view = createViewState(getDraft(conversationId)?.replyTo);
@@ -18,19 +20,27 @@ function createParts(conversationId) {
 export function useOpening(conversation, seq) {
   const { id } = conversation;
   const [parts] = useState(() => createParts(id));
-  const [isOpen, setOpen] = useState(false);
+  const [asOpened] = useState(conversation);
   const thread = useThread(id);
   const placement = useStore(parts.timeline.store, (state) => state.placement);
-  const canStart = isOpen && !thread.isLoading && !placement;
+
+  useLayoutEffect(() => openThread(id, { aroundSeq: seq }), [id, seq]);
 
   useLayoutEffect(() => {
-    setOpen(true);
-    return openThread(id, { aroundSeq: seq });
-  }, [id, seq]);
+    // Read afresh, because opening may have changed it since this render.
+    const { isReady, messages } = getThread(id) ?? {};
+    const { placement: placed, isStopgap } = parts.timeline.store.getState();
+    const target = seq ?? (asOpened.unreadCount > 0 && asOpened.readSeq + 1);
+    const isAtHand = isReady && (!target || holds(messages, target));
+    if (isReady && (!placed || (isStopgap && isAtHand)))
+      parts.timeline.start(asOpened, { seq, isStopgap: !isAtHand });
+  }, [id, seq, parts, asOpened, thread]);
 
-  useLayoutEffect(() => {
-    if (canStart) parts.timeline.start(conversation, seq);
-  }, [canStart, parts, conversation, seq]);
+  // Opened far back, the end is fetched as well, so that going there or sending shows it at once.
+  const isFarBack = Boolean(placement) && thread.hasNewer;
+  useEffect(() => {
+    if (isFarBack) prefetchThreads([id]);
+  }, [id, isFarBack]);
 
   useLayoutEffect(() => followChanges(parts.view, thread.messages), [parts, thread.messages]);
 
