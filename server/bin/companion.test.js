@@ -1,23 +1,11 @@
 import { readdir } from 'node:fs/promises';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { createCaller } from '../test/caller.js';
-import { runCompanion, spawnCompanion } from '../test/command.js';
+import { runCompanion } from '../test/command.js';
 import { logIn } from '../test/companyLogin.js';
 import { freePort } from '../test/freePort.js';
+import { emptyStorage, startCompanion } from '../test/scratch.js';
 import { startCompany } from '../test/startCompany.js';
-import { createStorage } from '../test/storage.js';
-
-async function emptyStorage() {
-  const { env, remove } = await createStorage();
-  onTestFinished(remove);
-  return env;
-}
-
-async function run(args, env) {
-  const server = await spawnCompanion(args, env);
-  onTestFinished(() => server.kill());
-  return server;
-}
 
 test.each([
   ['PORT', 'eighty'],
@@ -31,6 +19,7 @@ test.each([
   ['OIDC_TRUST_EMAIL', 'perhaps'],
   ['APP_RETURN_URLS', '/app'],
   ['RATE_LIMIT_PER_MINUTE', '0'],
+  ['DRAIN_SECONDS', 'long'],
 ])('%s=%s stops start-up with one line that names it', async (name, value) => {
   const { exitCode, stderr } = await runCompanion(['serve'], {
     ...(await emptyStorage()),
@@ -57,12 +46,27 @@ test('a taken port, and a database or Redis that is not there, are named too', a
 });
 
 test('serve has no demo login, and stops cleanly', async () => {
-  const server = await run(['serve'], await emptyStorage());
+  const server = await startCompanion(['serve'], await emptyStorage());
 
   const discovery = await fetch(`${server.url}/demo-login/.well-known/openid-configuration`);
 
   expect(discovery.status).toBe(404);
   expect(await server.kill()).toBe(0);
+});
+
+test('a second server without Redis is refused, and a restart after kill -9 is not', async () => {
+  const env = await emptyStorage();
+  const first = await startCompanion(['serve'], env);
+
+  const second = await runCompanion(['serve'], { ...env, PORT: String(await freePort()) });
+  expect(second).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringMatching(/^Another server.*REDIS_URL/),
+  });
+
+  await first.kill('SIGKILL');
+  const restarted = await startCompanion(['serve'], env);
+  expect((await fetch(`${restarted.url}/health/ready`)).status).toBe(200);
 });
 
 test('token prints only a token, and is audited', async () => {
@@ -97,7 +101,10 @@ test('grant reaches a running server’s cache and sockets', async () => {
 
 test('the demo signs people in through its provider, on its own clock, keeping nothing', async () => {
   const env = await emptyStorage();
-  const { url, output } = await run(['demo', '--memory', '--now', '2027-03-01T09:00:00Z'], env);
+  const { url, output } = await startCompanion(
+    ['demo', '--memory', '--now', '2027-03-01T09:00:00Z'],
+    env,
+  );
 
   const { token } = await createCaller(url).post('/auth/session', await logIn(url, 'maya'));
   const maya = createCaller(url, token);

@@ -20,7 +20,14 @@ export async function runServer(server) {
   });
   server.startJobs();
 
+  const { config, claim, log } = server.services;
   let closing;
+  const stop = (delayMs) => (closing ??= server.close({ delayMs }));
   for (const signal of ['SIGINT', 'SIGTERM'])
-    process.once(signal, () => (closing ??= server.close()));
+    process.once(signal, () => stop(config.shutdownDelayMs));
+  claim.lost.then(({ message }) => {
+    log.error(message);
+    process.exitCode = 1;
+    stop();
+  });
 }

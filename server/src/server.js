@@ -1,37 +1,29 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@companion/rules/common/durations';
 import { buildApp } from './api/app.js';
+import { createSockets } from './api/sockets.js';
+import { createDiskWatch } from './domain/operations/disk.js';
 import { wrongSetting } from './infra/config.js';
 import { runDueJobs } from './infra/jobs.js';
 import { repeat } from './infra/repeat.js';
 import { openServices } from './services.js';
 
 const JOB_TICK = 15 * SECOND;
-const DRAIN_LIMIT = 5 * SECOND;
 
 /** Lets requests finish, but waits neither for kept-alive connections nor for a paused video. */
-async function drain(app) {
+async function drain(app, limitMs) {
   const sweep = setInterval(() => app.server.closeIdleConnections(), 20);
-  const cutOff = setTimeout(() => app.server.closeAllConnections(), DRAIN_LIMIT);
+  const cutOff = setTimeout(() => app.server.closeAllConnections(), limitMs);
   await app.close().finally(() => {
     clearInterval(sweep);
     clearTimeout(cutOff);
   });
 }
 
-async function linkServers(services) {
-  if (!services.config.redisUrl) return undefined;
-  const { linkToRedis } = await import('./infra/live/redisLink.js');
-  return linkToRedis(services.config.redisUrl, services);
-}
-
 /** The whole server, built but not yet listening. */
 export async function createServer(config, options) {
   const services = await openServices(config, { ...options, hasSockets: true });
-  const link = await linkServers(services).catch(async (error) => {
-    await services.close();
-    throw error;
-  });
-  const app = await buildApp(services, link?.redis);
+  const app = await buildApp(services, services.link?.redis);
   const runJobs = () => runDueJobs(services, services.hooks('jobs'));
   const loops = [await services.relay.follow()];
 
@@ -44,13 +36,20 @@ export async function createServer(config, options) {
   }
 
   function startJobs() {
-    loops.push(repeat(JOB_TICK, services.log, runJobs));
+    const watchDisk = createDiskWatch(services);
+    loops.push(
+      repeat(JOB_TICK, services.log, runJobs),
+      repeat(JOB_TICK, services.log, watchDisk, { firstPauseMs: 0 }),
+    );
   }
 
-  async function close() {
-    await drain(app);
+  async function close({ delayMs = 0 } = {}) {
+    services.isStopping = true;
+    // Time for a load balancer to see that this server is no longer ready.
+    await sleep(delayMs);
+    await services.part(createSockets).dismiss();
+    await drain(app, config.drainMs);
     await Promise.all(loops.map((stop) => stop()));
-    link?.close();
     await services.close();
   }
 

@@ -6,6 +6,8 @@ import { freePort } from './freePort.js';
 
 const BIN = fileURLToPath(new URL('../bin/companion.js', import.meta.url));
 
+export const COMPANION = [process.execPath, BIN];
+
 /** Runs `companion` to its end, with only the given settings. */
 export function runCompanion(args, env) {
   return new Promise((resolve) => {
@@ -16,10 +18,10 @@ export function runCompanion(args, env) {
 }
 
 /** Starts `companion serve` or `demo` as its own process, and waits until it answers. */
-export async function spawnCompanion(args, settings, bin = BIN) {
+export async function spawnCompanion(args, settings, [program, ...lead] = COMPANION) {
   const env = { PORT: String(await freePort()), LOG_LEVEL: 'warn', ...settings };
   const url = `http://127.0.0.1:${env.PORT}`;
-  const child = spawn(process.execPath, [bin, ...args], { env });
+  const child = spawn(program, [...lead, ...args], { env });
   const exited = once(child, 'exit');
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
@@ -33,5 +35,5 @@ export async function spawnCompanion(args, settings, bin = BIN) {
     child.kill(signal);
     return (await exited)[0];
   }
-  return { url, env, pid: child.pid, output: () => output, kill };
+  return { url, env, pid: child.pid, output: () => output, kill, exited };
 }

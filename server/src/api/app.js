@@ -59,6 +59,7 @@ export async function buildApp(services, redis) {
   app.setSerializerCompiler(serializerCompiler);
   answerWithRefusals(app);
 
+  if (services.config.metricsToken) (await import('./metrics.js')).serveMetrics(app, services);
   await app.register(swagger, { openapi, transform: jsonSchemaTransform });
   app.register(serveApi, { services, redis });
   app.register(serveLive, { services });

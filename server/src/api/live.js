@@ -4,6 +4,7 @@ import websocket from '@fastify/websocket';
 import { createAuthenticator } from '../domain/auth/authenticator.js';
 import { ACCESS_CHANGED } from '../domain/people/accounts.js';
 import { createHub } from '../infra/live/hub.js';
+import { CLOSE_RESTARTING, createSockets } from './sockets.js';
 
 const AUTH_DEADLINE = 10 * SECOND;
 const SWEEP_EVERY = 30 * SECOND;
@@ -24,7 +25,7 @@ function parseFrame(bytes) {
 export async function serveLive(app, { services }) {
   const authenticate = services.part(createAuthenticator);
   const hub = createHub(services.bus);
-  const listeners = new Set();
+  const { listeners } = services.part(createSockets);
 
   async function admit(listener) {
     const { socket } = listener;
@@ -51,6 +52,7 @@ export async function serveLive(app, { services }) {
     const listener = { socket, stream: request.raw.socket, token: null, actor: null, alive: true };
     const deadline = setTimeout(() => socket.close(CLOSE_BAD_FRAME, 'no_auth'), AUTH_DEADLINE);
     listeners.add(listener);
+    if (services.isStopping) socket.close(CLOSE_RESTARTING);
 
     socket.on('pong', () => (listener.alive = true));
     socket.on('message', (bytes) => {

@@ -6,6 +6,8 @@ const OPEN_ROUTES = [
   'GET /auth/callback',
   'GET /auth/start',
   'GET /health',
+  'GET /health/live',
+  'GET /health/ready',
   'GET /openapi.json',
   'POST /auth/session',
 ];
@@ -17,7 +19,7 @@ async function documentedRoutes(company) {
   );
 }
 
-test('every route but the sign-in steps and the two public ones needs a token', async () => {
+test('every route but the sign-in steps and the public ones needs a token', async () => {
   const company = await startCompany();
   const open = [];
 

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { APP_SCHEME, RETURN_PATH } from '@companion/rules/auth/protocol';
+import { SECOND } from '@companion/rules/common/durations';
 import { z } from 'zod';
 import { invalid } from './refusal.js';
 
@@ -42,6 +43,10 @@ const environment = z.object({
     .refine((urls) => urls.every((url) => URL.canParse(url)), 'must list whole addresses')
     .optional(),
   RATE_LIMIT_PER_MINUTE: count(1, 1e9).default(1200),
+  METRICS_TOKEN: z.string().regex(/^\S+$/, 'must have no spaces').optional(),
+  LOW_DISK_MB: count(0, 1e9).default(2048),
+  SHUTDOWN_DELAY_SECONDS: count(0, 300).default(0),
+  DRAIN_SECONDS: count(1, 3600).default(5),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
 });
 
@@ -100,6 +105,10 @@ export function readConfig(variables) {
     login: readLogin(env),
     returnUrls: env.APP_RETURN_URLS ?? defaultReturnUrls(publicUrl),
     rateLimitPerMinute: env.RATE_LIMIT_PER_MINUTE,
+    metricsToken: env.METRICS_TOKEN,
+    lowDiskBytes: env.LOW_DISK_MB * 2 ** 20,
+    shutdownDelayMs: env.SHUTDOWN_DELAY_SECONDS * SECOND,
+    drainMs: env.DRAIN_SECONDS * SECOND,
     logLevel: env.LOG_LEVEL,
   };
 }

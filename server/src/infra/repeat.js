@@ -1,9 +1,9 @@
 /** Runs `work` again and again with a pause between, and returns a function that stops it. */
-export function repeat(pauseMs, log, work) {
+export function repeat(pauseMs, log, work, { firstPauseMs = pauseMs } = {}) {
   let stopped = false;
   let failing = false;
   let running;
-  let timer = setTimeout(run, pauseMs);
+  let timer = setTimeout(run, firstPauseMs);
 
   async function run() {
     running = work().then(

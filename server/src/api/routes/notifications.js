@@ -13,7 +13,8 @@ const moduleName = z.enum(NOTIFYING_MODULES);
 
 const notification = z.object({
   id: z.string(),
-  module: moduleName,
+  // The server's own warnings cannot be turned off.
+  module: z.enum([...NOTIFYING_MODULES, 'server']),
   title: z.string(),
   body: z.string(),
   link: z.string().nullable(),

@@ -1,16 +1,10 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { wrongSetting } from '../config.js';
-import { migrate } from './migrate.js';
 import { openSqlite } from './sqlite.js';
 
-async function openEngine({ databaseUrl, dataDir, inMemory }, log) {
-  if (inMemory) return openSqlite(':memory:');
-  await mkdir(dataDir, { recursive: true, mode: 0o700 }).catch(blame('DATA_DIR'));
-  if (!databaseUrl) return openSqlite(join(dataDir, 'companion.sqlite')).catch(blame('DATA_DIR'));
-
-  const { openPostgres } = await import('./postgres.js');
-  return openPostgres(databaseUrl, log).catch(blame('DATABASE_URL'));
+export function sqliteFileOf({ dataDir }) {
+  return join(dataDir, 'companion.sqlite');
 }
 
 function blame(setting) {
@@ -19,13 +13,18 @@ function blame(setting) {
   };
 }
 
+/**
+ * Opens the configured engine, without migrating it. Both offer:
+ * - `reader`, `transaction(work)`, and `lock(tx, name)`, which lasts to the commit.
+ * - `snapshot(work)`: reads that all see one instant, and hold up no writer.
+ * - `processLock(name)`: see `processLocks.js`.
+ * - `identify()`: the same text for all the servers of one database, and for no other.
+ */
 export async function openDatabase(config, log) {
-  const database = await openEngine(config, log);
-  try {
-    await migrate(database);
-  } catch (error) {
-    await database.close();
-    throw error;
-  }
-  return database;
+  if (config.inMemory) return openSqlite(':memory:');
+  await mkdir(config.dataDir, { recursive: true, mode: 0o700 }).catch(blame('DATA_DIR'));
+  if (!config.databaseUrl) return openSqlite(sqliteFileOf(config)).catch(blame('DATA_DIR'));
+
+  const { openPostgres } = await import('./postgres.js');
+  return openPostgres(config.databaseUrl, log).catch(blame('DATABASE_URL'));
 }

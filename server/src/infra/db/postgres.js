@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect, PostgresQueryCompiler, sql } from 'kysely';
 import pg from 'pg';
+import { createPostgresLock } from './postgresLock.js';
 
 const DEADLOCK = '40P01';
 const ATTEMPTS = 5;
@@ -60,6 +61,14 @@ export async function openPostgres(connectionString, log) {
     transaction,
     async lock(trx, name) {
       await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx);
+    },
+    snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').execute(work),
+    processLock: (name) => createPostgresLock(pool, name),
+    // Not a stored id, which a copy of the database would carry along.
+    async identify() {
+      const { rows } = await sql`select system_identifier || '-' || oid as identity
+        from pg_control_system(), pg_database where datname = current_database()`.execute(db);
+      return rows[0].identity;
     },
     close: () => pool.end(),
   };

@@ -2,6 +2,9 @@ import { sql } from 'kysely';
 
 // Both engines index `messageTerms.terms`, a list split at spaces, and do no tokenizing of their own.
 
+/** Left out of copies: the index rebuilds itself from the messages. */
+export const SEARCH_TABLES = ['messageTerms', 'searchProgress'];
+
 const SQLITE_SCHEMA = [
   `create table "messageTerms" (position integer primary key, "messageId" text not null unique,
     "conversationId" text not null, terms text not null)`,

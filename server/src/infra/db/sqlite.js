@@ -6,6 +6,8 @@ import {
   SqliteQueryCompiler,
   sql,
 } from 'kysely';
+import { newId } from '../ids.js';
+import { createSqliteLock } from './sqliteLock.js';
 import { openSqliteThread } from './sqliteThread.js';
 
 const READER_COUNT = 2;
@@ -31,13 +33,13 @@ class Compiler extends SqliteQueryCompiler {
   }
 }
 
-function connect(pool) {
+function connect(pool, begin = 'begin immediate') {
   const run = (statement) => (thread) => thread.executeQuery(CompiledQuery.raw(statement));
   const driver = {
     ...pool,
     async init() {},
     async destroy() {},
-    beginTransaction: run('begin immediate'),
+    beginTransaction: run(begin),
     commitTransaction: run('commit'),
     rollbackTransaction: run('rollback'),
   };
@@ -74,6 +76,11 @@ function leastBusy(threads) {
   };
 }
 
+async function snapshot(file, work) {
+  const thread = await openSqliteThread(file, { readOnly: true });
+  return connect(oneAtATime(thread), 'begin').transaction().execute(work).finally(thread.close);
+}
+
 export async function openSqlite(file) {
   const writerThread = await openSqliteThread(file, { readOnly: false });
   // An in-memory database is private to its connection, so there reads wait their turn to use it.
@@ -90,6 +97,10 @@ export async function openSqlite(file) {
     reader: readerThreads.length > 0 ? connect(leastBusy(readerThreads)) : writer,
     transaction: (work) => writer.transaction().execute(work),
     async lock() {},
+    snapshot: (work) => snapshot(file, work),
+    processLock: (name) => createSqliteLock(file === ':memory:' ? file : `${file}.${name}-lock`),
+    // No other server can share this database.
+    identify: async () => newId(),
     async close() {
       await Promise.all(readerThreads.map((thread) => thread.close()));
       await writer.connection().execute(() => writerThread.close());

@@ -10,13 +10,13 @@ function ignoreMissing(error) {
   if (error.code !== 'ENOENT') throw error;
 }
 
-async function flush(path, flags) {
+export async function flush(path, flags) {
   const handle = await open(path, flags);
   await handle.sync().finally(() => handle.close());
 }
 
 // Windows cannot flush a folder, and journals its entries anyway.
-async function flushFolder(path) {
+export async function flushFolder(path) {
   if (process.platform !== 'win32') await flush(path, 'r');
 }
 
@@ -54,6 +54,12 @@ export function createDiskStore(root) {
     },
 
     remove: (name) => rm(keptPath(name), { force: true }),
+
+    async names() {
+      const entries = (await readdir(root).catch(ignoreMissing)) ?? [];
+      const folders = entries.filter((name) => /^[\da-f]{2}$/.test(name));
+      return (await Promise.all(folders.map((name) => readdir(join(root, name))))).flat();
+    },
 
     /** Removes what a crash left staged. File times follow the machine's clock, so this does too. */
     async dropAbandoned() {
