@@ -7,6 +7,10 @@ export function storedName(key, size) {
   return size === 'full' ? key : `${key}.${size}`;
 }
 
+export function storedNames(key) {
+  return SIZES.map((size) => storedName(key, size));
+}
+
 export function toMedia({ id, uploaderId, status, createdAt, ...description }) {
   return { mediaKey: id, ...description };
 }
