@@ -37,6 +37,18 @@ export async function logIn(serverUrl, subject, returnUrl = RETURN_URL) {
   return { ...(await browseLogin(`${serverUrl}/auth/start?${query}`, subject)), codeVerifier };
 }
 
+/** A real OpenID provider at `issuer`, for one test. Returns a function that stops it early. */
+export async function startProvider(options) {
+  const provider = createServer(createLoginProvider(options));
+  await once(provider.listen(new URL(options.issuer).port, '127.0.0.1'), 'listening');
+
+  function stop() {
+    provider.close().closeAllConnections();
+  }
+  onTestFinished(stop);
+  return stop;
+}
+
 /** A company whose login is a real provider, on a port of its own, that knows these accounts. */
 export async function startCompanyWithLogin(accounts, env) {
   const port = await freePort();
@@ -45,12 +57,6 @@ export async function startCompanyWithLogin(accounts, env) {
     env: { OIDC_ISSUER: login.issuer, OIDC_CLIENT_ID: 'app', OIDC_CLIENT_SECRET: 'secret', ...env },
   });
   const redirectUri = `${company.url}/auth/callback`;
-  const provider = createServer(createLoginProvider({ ...login, redirectUri, accounts }));
-  await once(provider.listen(port, '127.0.0.1'), 'listening');
-
-  function stopProvider() {
-    provider.close().closeAllConnections();
-  }
-  onTestFinished(stopProvider);
+  const stopProvider = await startProvider({ ...login, redirectUri, accounts });
   return { ...company, stopProvider };
 }
