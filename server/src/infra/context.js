@@ -48,6 +48,7 @@ export function createContext(services, { actor = null, idempotency = null } = {
   return {
     services,
     actor,
+    idempotency,
     now: clock.now(),
     db: database.reader,
     transact,

@@ -25,3 +25,13 @@ export function notFound(what) {
 export function forbidden(code, message) {
   return new Refusal(403, code, message);
 }
+
+/** What `work` returns, or else its refusal as a value, so that the rest of a batch goes on. */
+export function orRefusal(work) {
+  try {
+    return work();
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}

@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { reschedule } from '../../domain/salon/booking.js';
 import { cancelBooking, reportAbsence } from '../../domain/salon/cancelling.js';
 import { acknowledgePromotion } from '../../domain/salon/outcomes.js';
-import { bookInTurn, waitInTurn } from '../../domain/salon/rush.js';
+import { bookInTurn, readWeekInTurn, waitInTurn } from '../../domain/salon/rush.js';
 import { exportVisit, listVisits } from '../../domain/salon/visits.js';
 import { leaveWaitlist } from '../../domain/salon/waitlist.js';
-import { readOwnWeek, readWeek } from '../../domain/salon/week.js';
+import { readOwnWeek } from '../../domain/salon/week.js';
 import { route } from '../route.js';
 import { dateTime, listOf, pageQuery } from '../shapes/common.js';
 import {
@@ -31,7 +31,7 @@ export const routes = [
         nextWeekOpensAt: dateTime,
       }),
     },
-    ({ context, query }) => readWeek(context, query.service),
+    ({ context, query }) => readWeekInTurn(context, query.service),
   ),
   route(
     'GET /me/service-week',

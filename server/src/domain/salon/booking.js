@@ -1,47 +1,70 @@
-import { cancelDeadline, mayCancel } from '@companion/rules/salon/booking';
-import { isStaffFree } from '@companion/rules/salon/staffing';
-import { invalid } from '../../infra/refusal.js';
+import { cancelDeadline, mayCancel, seatsLeft } from '@companion/rules/salon/booking';
+import { busyStaff, isStaffFree } from '@companion/rules/salon/staffing';
+import { forAll, insertAll } from '../../infra/db/bulk.js';
+import { invalid, orRefusal } from '../../infra/refusal.js';
 import { withdrawNotifications } from '../notifications/notify.js';
 import { requireColleagues } from '../people/directory.js';
+import { openAdmission } from './admission.js';
 import { describeTime, tell } from './alerts.js';
 import { editDiary } from './diary.js';
-import { checkLimits } from './limits.js';
+import { checkDailyLimit } from './limits.js';
 import { offerFreeSeats } from './promotion.js';
-import { seat, seatColumns, settleIn, updateBooking } from './seating.js';
-import { checkSeatLeft, requireOpenSlot, requireSlot } from './slots.js';
-import { checkStillBooked, requireOwnVisit, requireVisit } from './visits.js';
-import { checkStaffFree, checkWishes } from './wishes.js';
+import { newBooking, seat, seatColumns, settleIn, updateBooking } from './seating.js';
+import { activeBookingsIn } from './seats.js';
+import { checkOpen, checkSeatLeft, requireSlot } from './slots.js';
+import { checkStillBooked, requireOwnVisit, requireVisit, visits } from './visits.js';
+import { checkStaffFree, checkWishes, offeredTreatments } from './wishes.js';
 
-async function book(tx, slot, input, details) {
-  const wishes = await checkWishes(tx, slot, input);
-  checkStaffFree(slot, wishes);
-  const { id } = await seat(tx, slot, { ...wishes, ...details });
-  return requireVisit(tx, id);
-}
+/** Answers each `{ actor, input }` in order, with its visit or its refusal. */
+export async function bookSeats(tx, requests) {
+  const { slots, treatments, admit } = await openAdmission(tx, requests);
+  const withSeats = slots.filter((slot) => seatsLeft(slot) > 0);
+  const earlier = withSeats.length > 0 ? await activeBookingsIn(tx, ...withSeats) : [];
+  const added = [];
+  const within = (slot, bookings) => bookings.filter(({ slotId }) => slotId === slot.id);
 
-export function bookSlot(context, input) {
-  return editDiary(context, async (tx) => {
-    const slot = await requireOpenSlot(tx, input.slotId);
-    await checkLimits(tx, slot, tx.actor.id);
+  function book({ actor, input }) {
+    const { slot, holder } = admit({ actor, input });
     checkSeatLeft(slot);
-    return book(tx, slot, input, { employeeId: tx.actor.id, source: 'self' });
-  });
+    const wishes = checkWishes(treatments, slot, input);
+    checkStaffFree(slot, wishes);
+
+    const booking = newBooking(tx, slot, { ...wishes, employeeId: actor.id, source: 'self' });
+    added.push(booking);
+    holder.bookings.push(booking);
+    slot.bookedCount += 1;
+    slot.busyStaffIds = busyStaff(slot, within(slot, [...earlier, ...added]));
+    return booking;
+  }
+
+  const outcomes = requests.map((request) => orRefusal(() => book(request)));
+  await insertAll(tx.db, 'serviceBookings', added);
+  for (const slot of withSeats) {
+    const arrivals = within(slot, added);
+    if (arrivals.length > 0) await settleIn(tx, slot, arrivals);
+  }
+  const addedIds = added.map(({ id }) => id);
+  const booked = await forAll(addedIds, (ids) => visits(tx).where('booking.id', 'in', ids));
+  return outcomes.map((outcome) => booked.find(({ id }) => id === outcome.id) ?? outcome);
 }
 
 export function bookWalkIn(context, { employeeId, ...input }) {
   return editDiary(context, async (tx) => {
     await requireColleagues(tx, [employeeId]);
-    const slot = await requireOpenSlot(tx, input.slotId, { isWalkIn: true });
-    await checkLimits(tx, slot, employeeId, { byDesk: true });
+    const slot = await requireSlot(tx, input.slotId);
+    checkOpen(tx, slot, { isWalkIn: true });
+    await checkDailyLimit(tx, slot, employeeId, { byDesk: true });
     checkSeatLeft(slot, 'This slot is full');
+    const wishes = checkWishes(await offeredTreatments(tx), slot, input);
+    checkStaffFree(slot, wishes);
 
-    const visit = await book(tx, slot, input, { employeeId, source: 'desk' });
+    const { id } = await seat(tx, slot, { ...wishes, employeeId, source: 'desk' });
     await tell(tx, [employeeId], slot, {
       title: 'You are booked in',
       detail: 'The front desk made this booking for you.',
-      subjectId: visit.id,
+      subjectId: id,
     });
-    return visit;
+    return requireVisit(tx, id);
   });
 }
 
@@ -60,7 +83,12 @@ async function wishesAfterMove(tx, slot, input, visit) {
   const isSameSlot = slot.id === visit.slotId;
   const earlier = visit.preferredStaffId;
   const { preferredStaffId = isSameSlot || isStaffFree(slot, earlier) ? earlier : null } = input;
-  const wishes = await checkWishes(tx, slot, { ...input, preferredStaffId }, visit);
+  const wishes = checkWishes(
+    await offeredTreatments(tx),
+    slot,
+    { ...input, preferredStaffId },
+    visit,
+  );
   if (!isSameSlot || preferredStaffId !== earlier) checkStaffFree(slot, wishes);
   return wishes;
 }
@@ -69,12 +97,13 @@ async function wishesAfterMove(tx, slot, input, visit) {
 export function reschedule(context, id, input) {
   return editDiary(context, async (tx) => {
     const visit = await requireChangeable(tx, id);
-    const slot = await requireOpenSlot(tx, input.slotId);
+    const slot = await requireSlot(tx, input.slotId);
+    checkOpen(tx, slot);
     const isMove = slot.id !== visit.slotId;
     if (slot.service !== visit.service) {
       throw invalid('other_service', `Choose another ${visit.service} slot`);
     }
-    await checkLimits(tx, slot, tx.actor.id, { exceptId: id });
+    await checkDailyLimit(tx, slot, tx.actor.id, { exceptId: id });
     if (isMove) checkSeatLeft(slot, 'That slot is full, so your booking stays as it was');
 
     const moved = await updateBooking(tx, id, {
@@ -82,7 +111,7 @@ export function reschedule(context, id, input) {
       ...(isMove && seatColumns(tx, slot)),
       source: 'self',
     });
-    await settleIn(tx, slot, moved);
+    await settleIn(tx, slot, [moved]);
     if (isMove) {
       await withdrawNotifications(tx, id);
       await offerFreeSeats(tx, await requireSlot(tx, visit.slotId));

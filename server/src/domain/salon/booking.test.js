@@ -49,6 +49,31 @@ test('a retry that stands in line behind a crowd still gets its first answer', a
   expect(answers).toEqual([...crowd.map(() => '409 slot_full'), first]);
 });
 
+test('requests that are decided together still count against each other', async () => {
+  const company = await startCompany();
+  const { ana, ben } = company;
+  const staffIds = [(await addStaff(company, 'Marco')).id, (await addStaff(company, 'Lena')).id];
+  const morning = await addSlot(company, at('11:00'), { capacity: 50 });
+  const noon = await addSlot(company, at('12:00'), { capacity: 50 });
+  const staffed = await addSlot(company, at('15:00', 11), { capacity: 2, staffIds });
+  const crowd = await company.addCrowd(10);
+  const send = (slot) =>
+    ben.post('/service-bookings', { slotId: slot.id }, { 'idempotency-key': 'once' });
+  const all = (answers) => Promise.all(answers.map(answerTo)).then((list) => list.sort());
+
+  const [, sameDay, sameStaff, [first, repeat]] = await Promise.all([
+    all(crowd.map((person) => book(person, morning))),
+    all([book(ana, morning), book(ana, noon)]),
+    all([ana, crowd[0]].map((one) => book(one, staffed, { preferredStaffId: staffIds[0] }))),
+    Promise.all([send(morning), send(morning)]),
+  ]);
+
+  expect(sameDay).toEqual(['409 one_a_day', 'accepted']);
+  expect(sameStaff).toEqual(['409 staff_taken', 'accepted']);
+  expect(repeat).toEqual(first);
+  expect(await answerTo(send(staffed))).toBe('409 idempotency_key_reused');
+});
+
 test('cancelling the only booking of a six-seat slot twice leaves six free', async () => {
   const company = await startCompany();
   const { ana, ben } = company;

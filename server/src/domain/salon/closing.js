@@ -87,8 +87,8 @@ export async function applyClosures(tx, service) {
   }
 }
 
-function checkWithinReach({ actor, calendar, now }, { lastDate }) {
-  if (lastDate <= calendar.weekOf(now).days[6].date || holdsAny(actor, ['admin'])) return;
+function checkWithinReach({ actor, week }, { lastDate }) {
+  if (lastDate <= week.days[6].date || holdsAny(actor, ['admin'])) return;
   throw forbidden('missing_role', 'Only an admin manages closures beyond this week');
 }
 

@@ -38,7 +38,7 @@ async function refit(tx, slot, wanted, { capacity }) {
  * slots that had to stay as they were, and adds none that would overlap them.
  */
 export async function layOutWeek(tx, service, template) {
-  const week = tx.calendar.weekOf(tx.now);
+  const { week } = tx;
   const wanted = slotsOfWeek(template, week, tx.calendar);
   const standing = [];
   const kept = [];

@@ -1,42 +1,48 @@
 import { conflict, invalid } from '../../infra/refusal.js';
-import { readServiceSettings } from './serviceSettings.js';
 
-/** Joins or selects one person's active bookings in the week of a slot. */
-export function inWeekOf({ calendar }, slot) {
-  const { days } = calendar.weekOf(slot.start);
-  return (eb) =>
-    eb.and([
-      eb('serviceBookings.service', '=', slot.service),
-      eb.between('activeDate', days[0].date, days[6].date),
-    ]);
+/** Joins or selects the active bookings of a week. */
+export function activeIn({ days }) {
+  return (eb) => eb.between('activeDate', days[0].date, days[6].date);
 }
 
-/**
- * Refuses a second booking on a day, and one over the weekly cap. `exceptId` is a booking that is
- * being moved. The desk is held to the daily limit alone.
- */
-export async function checkLimits(tx, slot, employeeId, { exceptId, byDesk } = {}) {
-  const rows = await tx.db
+/** By employee id, `{ name, active, bookings }`: what each holds that week, in both services. */
+export async function readHolders({ db }, employeeIds, week) {
+  const rows = await db
     .selectFrom('employees')
     .leftJoin('serviceBookings', (join) =>
-      join.onRef('employeeId', '=', 'employees.id').on(inWeekOf(tx, slot)),
+      join.onRef('employeeId', '=', 'employees.id').on(activeIn(week)),
     )
-    .select(['active', 'name', 'serviceBookings.id', 'activeDate'])
-    .where('employees.id', '=', employeeId)
+    .select(['employees.id as holderId', 'active', 'name'])
+    .select(['serviceBookings.id', 'service', 'activeDate'])
+    .where('employees.id', 'in', employeeIds)
     .execute();
-  // Someone may be deactivated while their request waits for the diary.
-  if (!rows[0].active) throw invalid('unknown_colleague', `${rows[0].name} has left the company`);
+  const holders = new Map(
+    rows.map(({ holderId, name, active }) => [holderId, { name, active, bookings: [] }]),
+  );
+  for (const row of rows) if (row.id) holders.get(row.holderId).bookings.push(row);
+  return holders;
+}
 
-  const held = rows.filter(({ id }) => id && id !== exceptId);
+/** Refuses a second booking on a day, and one over `weeklyCap`. `exceptId` is being moved. */
+export function checkLimits(tx, slot, holder, { weeklyCap, exceptId, byDesk }) {
+  // Someone may be deactivated while their request waits for the diary.
+  if (!holder.active) throw invalid('unknown_colleague', `${holder.name} has left the company`);
+
+  const held = holder.bookings.filter(
+    ({ id, service }) => service === slot.service && id !== exceptId,
+  );
   if (held.some(({ activeDate }) => activeDate === tx.calendar.dateOf(slot.start))) {
-    const who = byDesk ? `${rows[0].name} already has` : 'You already have';
+    const who = byDesk ? `${holder.name} already has` : 'You already have';
     throw conflict('one_a_day', `${who} a ${slot.service} booking that day`);
   }
-  if (byDesk || exceptId || held.length === 0) return;
-
-  const { weeklyCap } = await readServiceSettings(tx, slot.service);
   if (weeklyCap && held.length >= weeklyCap) {
     const bookings = `${weeklyCap} ${slot.service} booking${weeklyCap === 1 ? '' : 's'}`;
     throw conflict('weekly_cap', `You have reached the limit of ${bookings} a week`);
   }
+}
+
+/** A move, and the desk, are held to the daily limit alone. */
+export async function checkDailyLimit(tx, slot, employeeId, options) {
+  const holders = await readHolders(tx, [employeeId], tx.calendar.weekOf(slot.start));
+  checkLimits(tx, slot, holders.get(employeeId), options);
 }

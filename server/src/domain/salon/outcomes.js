@@ -5,7 +5,7 @@ import { invalid } from '../../infra/refusal.js';
 import { announceBooking } from './alerts.js';
 import { checkStaffBelong } from './catalog.js';
 import { editDiary } from './diary.js';
-import { checkLimits } from './limits.js';
+import { checkDailyLimit } from './limits.js';
 import { updateBooking } from './seating.js';
 import { activeBookingsIn, recountSeats } from './seats.js';
 import { checkNotClosed, checkSeatLeft, requireSlot } from './slots.js';
@@ -34,7 +34,7 @@ export function markOutcome(context, id, { status, staffId }) {
     if (status !== 'attended' && status !== visit.status) checkNotClosed(slot);
     // A no-show holds no seat, so a walk-in or another booking may have taken its place.
     if (visit.status === 'no_show' && status !== 'no_show') {
-      await checkLimits(tx, slot, visit.employeeId, { byDesk: true });
+      await checkDailyLimit(tx, slot, visit.employeeId, { byDesk: true });
       checkSeatLeft(slot, 'Their seat has since gone to someone else');
     }
     if (staffId) await checkStaffBelong(tx, slot.service, [staffId]);

@@ -33,8 +33,8 @@ export async function endPlaces(tx, slot, status, employeeId) {
   return employeeId ? [employeeId] : waiting;
 }
 
-/** Someone's places in slots that have not started, soonest first, each with its position. */
-export function placesOf({ db, now }, employeeId) {
+/** These people's places in slots that have not started, soonest first, each with its position. */
+export function placesOf({ db, now }, ...employeeIds) {
   return db
     .selectFrom('waitlistPlaces as place')
     .innerJoin('serviceSlots as slot', 'slot.id', 'place.slotId')
@@ -50,7 +50,7 @@ export function placesOf({ db, now }, employeeId) {
         .whereRef('ahead.turn', '<=', 'place.turn')
         .as('position'),
     )
-    .where('place.employeeId', '=', employeeId)
+    .where('place.employeeId', 'in', employeeIds)
     .where('place.status', '=', 'waiting')
     .where('slot.start', '>', now)
     .orderBy('slot.start')

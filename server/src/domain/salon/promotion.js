@@ -7,7 +7,7 @@ import {
 import { isStaffFree } from '@companion/rules/salon/staffing';
 import { withdrawNotifications } from '../notifications/notify.js';
 import { tell } from './alerts.js';
-import { inWeekOf } from './limits.js';
+import { activeIn } from './limits.js';
 import { peopleWaitingIn, waitingIn } from './places.js';
 import { seat } from './seating.js';
 import { recountSeats } from './seats.js';
@@ -21,7 +21,8 @@ async function nextInLine(tx, slot) {
       .selectFrom('serviceBookings')
       .select(eb.fn.countAll().as('count'))
       .whereRef('serviceBookings.employeeId', '=', 'waitlistPlaces.employeeId')
-      .where(inWeekOf(tx, slot));
+      .where('service', '=', slot.service)
+      .where(activeIn(tx.week));
   const date = tx.calendar.dateOf(slot.start);
   return waitingIn(tx, slot)
     .where((eb) => eb(held(eb).where('activeDate', '=', date), '=', 0))

@@ -14,16 +14,8 @@ export function seatColumns({ calendar, now }, slot) {
   };
 }
 
-/** Follows a booking's arrival in a slot, and returns the slot as it now is. */
-export async function settleIn(tx, slot, booking) {
-  if (slot.waitingCount > 0) await endPlaces(tx, slot, 'seated', booking.employeeId);
-  announceBooking(tx, booking);
-  return recountSeats(tx, slot);
-}
-
-/** Writes a booking whose rules have been checked. */
-export async function seat(tx, slot, details) {
-  const booking = {
+export function newBooking(tx, slot, details) {
+  return {
     ...details,
     ...seatColumns(tx, slot),
     id: newId(),
@@ -31,8 +23,22 @@ export async function seat(tx, slot, details) {
     status: 'booked',
     createdAt: tx.now,
   };
+}
+
+/** Follows the arrival of bookings in a slot, and returns the slot as it now is. */
+export async function settleIn(tx, slot, bookings) {
+  for (const booking of bookings) {
+    if (slot.waitingCount > 0) await endPlaces(tx, slot, 'seated', booking.employeeId);
+    announceBooking(tx, booking);
+  }
+  return recountSeats(tx, slot);
+}
+
+/** Writes a booking whose rules have been checked. */
+export async function seat(tx, slot, details) {
+  const booking = newBooking(tx, slot, details);
   await tx.db.insertInto('serviceBookings').values(booking).execute();
-  return { id: booking.id, slot: await settleIn(tx, slot, booking) };
+  return { id: booking.id, slot: await settleIn(tx, slot, [booking]) };
 }
 
 export function updateBooking({ db }, id, changes) {

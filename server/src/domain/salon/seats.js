@@ -29,11 +29,15 @@ function createSeatAnnouncer(services) {
   };
 }
 
-export function activeBookingsIn({ db }, slot) {
+export function activeBookingsIn({ db }, ...slots) {
   return db
     .selectFrom('serviceBookings')
-    .select(['id', 'staffId', 'preferredStaffId'])
-    .where('slotId', '=', slot.id)
+    .select(['id', 'staffId', 'preferredStaffId', 'slotId'])
+    .where(
+      'slotId',
+      'in',
+      slots.map(({ id }) => id),
+    )
     .where('status', 'in', ACTIVE_STATUSES)
     .orderBy('id')
     .execute();
@@ -52,7 +56,7 @@ export async function recountSeats(tx, slot) {
       .where('status', '=', 'waiting'),
     revision: eb('revision', '+', 1),
   }));
-  if (slot.start < tx.calendar.weekOf(tx.now).end) {
+  if (slot.start < tx.week.end) {
     tx.afterCommit(() => tx.services.part(createSeatAnnouncer)(counted));
   }
   return counted;

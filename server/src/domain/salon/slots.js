@@ -4,8 +4,6 @@ import { newId } from '../../infra/ids.js';
 import { conflict, invalid, notFound } from '../../infra/refusal.js';
 import { describeTime } from './alerts.js';
 
-export const SLOT_FULL = 'slot_full';
-
 export function slotsOf({ db }, service) {
   return db
     .selectFrom('serviceSlots')
@@ -20,15 +18,23 @@ export function slotsWithin(context, service, { start, end }) {
   return slotsOf(context, service).where('start', '>=', start).where('start', '<', end).execute();
 }
 
-export async function requireSlot({ db }, id) {
-  const slot = await db
+export function findSlots({ db }, ids) {
+  return db
     .selectFrom('serviceSlots')
     .selectAll()
-    .where('id', '=', id)
+    .where('id', 'in', ids)
     .where('removed', '=', false)
-    .executeTakeFirst();
+    .execute();
+}
+
+export function pickSlot(slots, id) {
+  const slot = slots.find((one) => one.id === id);
   if (!slot) throw notFound('Slot');
   return slot;
+}
+
+export async function requireSlot(context, id) {
+  return pickSlot(await findSlots(context, [id]), id);
 }
 
 export async function addSlots({ db }, slots) {
@@ -60,15 +66,13 @@ export function checkNotEnded(tx, slot) {
 }
 
 export function checkSeatLeft(slot, message = 'This slot is full. You can join its waitlist.') {
-  if (seatsLeft(slot) === 0) throw conflict(SLOT_FULL, message);
+  if (seatsLeft(slot) === 0) throw conflict('slot_full', message);
 }
 
-/** A slot of this week that is open and has not started, or for a walk-in, has not ended. */
-export async function requireOpenSlot(tx, id, { isWalkIn = false } = {}) {
-  const slot = await requireSlot(tx, id);
-  const week = tx.calendar.weekOf(tx.now);
-  if (slot.start >= week.end) {
-    const opens = describeTime(tx.calendar, week.end);
+/** A slot must be of this week, open and not started, or for a walk-in, not ended. */
+export function checkOpen(tx, slot, { isWalkIn = false } = {}) {
+  if (slot.start >= tx.week.end) {
+    const opens = describeTime(tx.calendar, tx.week.end);
     throw invalid('not_this_week', `Only this week can be booked. Next week opens on ${opens}.`);
   }
   checkNotEnded(tx, slot);
@@ -76,5 +80,4 @@ export async function requireOpenSlot(tx, id, { isWalkIn = false } = {}) {
     throw invalid('slot_started', 'This slot has already started');
   }
   checkNotClosed(slot);
-  return slot;
 }

@@ -1,13 +1,23 @@
 import { WAITLIST_PLACES, seatsLeft } from '@companion/rules/salon/booking';
+import { forAll, insertAll } from '../../infra/db/bulk.js';
 import { newId } from '../../infra/ids.js';
-import { conflict, notFound } from '../../infra/refusal.js';
+import { Refusal, conflict, notFound, orRefusal } from '../../infra/refusal.js';
+import { openAdmission } from './admission.js';
 import { announceToPeople } from './alerts.js';
 import { editDiary } from './diary.js';
-import { checkLimits } from './limits.js';
-import { endPlaces, placesOf, waitingIn } from './places.js';
+import { endPlaces, placesOf } from './places.js';
 import { recountSeats } from './seats.js';
-import { requireOpenSlot, requireSlot } from './slots.js';
+import { requireSlot } from './slots.js';
 import { checkWishes } from './wishes.js';
+
+const RENEWED_ON_REJOINING = [
+  'status',
+  'turn',
+  'treatmentId',
+  'preferredStaffId',
+  'note',
+  'createdAt',
+];
 
 function checkMayWait(slot, places) {
   if (seatsLeft(slot) > 0) throw conflict('seat_free', 'A seat is free, so you can book it now');
@@ -20,34 +30,65 @@ function checkMayWait(slot, places) {
   }
 }
 
-export function joinWaitlist(context, input) {
-  return editDiary(context, async (tx) => {
-    const employeeId = tx.actor.id;
-    const slot = await requireOpenSlot(tx, input.slotId);
-    await checkLimits(tx, slot, employeeId);
-    checkMayWait(slot, await placesOf(tx, employeeId));
+async function readLastTurns({ db }, slots) {
+  const slotIds = slots.map(({ id }) => id);
+  const rows = await forAll(slotIds, (ids) =>
+    db
+      .selectFrom('waitlistPlaces')
+      .select((eb) => ['slotId', eb.fn.max('turn').as('turn')])
+      .where('slotId', 'in', ids)
+      .groupBy('slotId'),
+  );
+  return new Map(rows.map(({ slotId, turn }) => [slotId, turn]));
+}
 
-    const last = await waitingIn(tx, slot)
-      .clearOrderBy()
-      .orderBy('turn', 'desc')
-      .limit(1)
-      .executeTakeFirst();
+function savePlaces({ db }, places) {
+  const given = (eb) =>
+    Object.fromEntries(RENEWED_ON_REJOINING.map((name) => [name, eb.ref(`excluded.${name}`)]));
+  return insertAll(db, 'waitlistPlaces', places, (query) =>
+    query.onConflict((clash) => clash.columns(['employeeId', 'slotId']).doUpdateSet(given)),
+  );
+}
+
+/** Answers each `{ actor, input }` in order, with its place or its refusal. */
+export async function joinWaitlists(tx, requests) {
+  const { slots, employeeIds, treatments, admit } = await openAdmission(tx, requests);
+  const earlier = await placesOf(tx, ...employeeIds);
+  const lastTurns = await readLastTurns(tx, slots);
+  const added = [];
+  const heldBy = (id, places) => places.filter(({ employeeId }) => employeeId === id);
+
+  function join({ actor, input }) {
+    const { slot } = admit({ actor, input });
+    checkMayWait(slot, heldBy(actor.id, [...earlier, ...added]));
     const place = {
-      ...(await checkWishes(tx, slot, input)),
+      ...checkWishes(treatments, slot, input),
+      id: newId(),
+      slotId: slot.id,
+      employeeId: actor.id,
       status: 'waiting',
-      turn: (last?.turn ?? 0) + 1,
+      turn: (lastTurns.get(slot.id) ?? 0) + 1,
       createdAt: tx.now,
     };
-    await tx.db
-      .insertInto('waitlistPlaces')
-      .values({ ...place, id: newId(), slotId: slot.id, employeeId })
-      .onConflict((clash) => clash.columns(['employeeId', 'slotId']).doUpdateSet(place))
-      .execute();
+    added.push(place);
+    lastTurns.set(slot.id, place.turn);
+    return place;
+  }
 
+  const outcomes = requests.map((request) => orRefusal(() => join(request)));
+  await savePlaces(tx, added);
+  for (const slot of slots) {
+    const joiners = added.filter(({ slotId }) => slotId === slot.id).map((one) => one.employeeId);
+    if (joiners.length === 0) continue;
     await recountSeats(tx, slot);
-    announceToPeople(tx, [employeeId], slot);
-    return (await placesOf(tx, employeeId)).find(({ slotId }) => slotId === slot.id);
-  });
+    announceToPeople(tx, joiners, slot);
+  }
+  const saved = await placesOf(tx, ...employeeIds);
+  return outcomes.map((outcome) =>
+    outcome instanceof Refusal
+      ? outcome
+      : heldBy(outcome.employeeId, saved).find(({ slotId }) => slotId === outcome.slotId),
+  );
 }
 
 export async function giveUpPlace(tx, { slotId, employeeId }) {

@@ -1,22 +1,22 @@
 import { conflict, invalid } from '../../infra/refusal.js';
 
+export function offeredTreatments({ db }) {
+  return db.selectFrom('treatments').select(['id', 'service']).where('active', '=', true).execute();
+}
+
 /** The treatment, staff member and note that someone asks for, checked against the slot. */
-export async function checkWishes({ db }, slot, input, current = {}) {
+export function checkWishes(offered, slot, input, current = {}) {
   const {
     treatmentId = current.treatmentId ?? null,
     preferredStaffId = null,
     note = current.note ?? '',
   } = input;
 
-  if (treatmentId && treatmentId !== current.treatmentId) {
-    const isOffered = await db
-      .selectFrom('treatments')
-      .select('id')
-      .where((eb) => eb.and({ id: treatmentId, service: slot.service, active: true }))
-      .executeTakeFirst();
-    if (!isOffered) {
-      throw invalid('unknown_treatment', 'That treatment is not offered', { field: 'treatmentId' });
-    }
+  const isOffered = offered.some(
+    ({ id, service }) => id === treatmentId && service === slot.service,
+  );
+  if (treatmentId && treatmentId !== current.treatmentId && !isOffered) {
+    throw invalid('unknown_treatment', 'That treatment is not offered', { field: 'treatmentId' });
   }
   if (preferredStaffId && !slot.staffIds.includes(preferredStaffId)) {
     throw invalid('staff_not_working', 'That staff member does not work at this time', {
