@@ -10,9 +10,14 @@ export default {
         'bench/suites/*.js',
         'e2e/*.test.js',
       ],
+      ignoreBinaries: ['redis-server'],
+      // Run by scripts/prepare.js.
+      ignoreDependencies: ['patch-package'],
     },
     rules: { includeEntryExports: true },
     mobile: {
+      // Expo brings the version that matches it.
+      ignoreDependencies: ['babel-preset-expo'],
       entry: [
         'app/**/*.js',
         'src/**/*.{web,ios,android}.js',

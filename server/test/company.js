@@ -12,7 +12,7 @@ import { freePort } from './freePort.js';
 import { createStorage } from './storage.js';
 
 /** A Wednesday, 10:00 in the default office, Berlin. */
-export const WEDNESDAY = '2027-03-10T09:00:00.000Z';
+const WEDNESDAY = '2027-03-10T09:00:00.000Z';
 
 function settableClock(start, ticking) {
   const at = (instant) => (ticking ? clockStartingAt(instant) : { now: () => new Date(instant) });

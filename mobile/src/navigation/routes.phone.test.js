@@ -7,19 +7,37 @@ const ROUTES = readdirSync('app/(main)/(pages)', { recursive: true })
   .filter((file) => file.endsWith('.js') && !file.includes('_layout'))
   .map((file) => `/${file.replace(/(^|\/)index\.js$|\.js$/, '')}`);
 
-// Where a route's `[id]` comes from. One that is not listed is mounted with an unknown id.
-const LISTS = { '/directory': '/employees' };
-
-async function pathFor(route) {
-  const list = LISTS[route.split('/[')[0]];
-  const id = list && (await apiAs('daniel').get(list)).items[0].id;
-  return route.replace(/\[\w+\]/g, id ?? 'unknown');
-}
+// The list that a route's `[id]` comes from, and whose it is if not Daniel's.
+const LISTS = {
+  '/admin/lunch': ['/admin/lunch-sites'],
+  '/admin/policies': ['/policies'],
+  '/admin/rooms': ['/admin/rooms'],
+  '/admin/updates/results': ['/admin/surveys'],
+  '/chats': ['/conversations'],
+  '/directory': ['/employees'],
+  '/finance/loans': ['/finance/loans'],
+  '/finance/payroll': ['/finance/payroll-months'],
+  '/finance/people': ['/employees'],
+  '/finance/products': ['/finance/loan-products'],
+  '/finance/requests': ['/finance/loan-requests'],
+  '/gate-passes': ['/gate-passes', 'maya'],
+  '/guest-passes': ['/guest-passes', 'maya'],
+  '/loans': ['/loans', 'maya'],
+  '/loans/requests': ['/loan-requests', 'maya'],
+  '/policies': ['/policies'],
+  '/rooms': ['/rooms'],
+  '/rooms/bookings': ['/room-bookings', 'maya'],
+  '/rooms/door': ['/admin/rooms'],
+  '/updates/announcements': ['/announcements'],
+  '/updates/surveys': ['/surveys'],
+};
 
 test.each(ROUTES)('%s mounts and loads its data', async (route) => {
-  const path = await pathFor(route);
+  const [list, person = 'daniel'] = route.includes('[') ? LISTS[route.split('/[')[0]] : [];
+  const record = list && (await apiAs(person).get(list)).items[0];
+  const path = route.replace(/\[(\w+)\]/, (_match, field) => record[field]);
 
-  const app = await openPhone('daniel', path);
+  const app = await openPhone(person, path);
 
   expect(app.getPathname()).toBe(path);
   expect(
