@@ -33,7 +33,7 @@ export function apiAs(key) {
 /** Waits until the screen has its data. */
 export function settle() {
   return waitFor(() => {
-    expect(screen.queryAllByLabelText('Loading')).toEqual([]);
+    expect(screen.queryAllByLabelText('Loading').length).toBe(0);
     expect(unanswered).toBe(0);
   });
 }
