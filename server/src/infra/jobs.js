@@ -2,7 +2,7 @@ import { after } from '@companion/rules/common/durations';
 import { createContext } from './context.js';
 
 /** True for the one caller, among all servers, that gets to run `name` in this period. */
-async function claimRun({ db, now }, name, everyMs) {
+export async function claimRun({ db, now }, name, everyMs) {
   const claimed = await db
     .insertInto('jobRuns')
     .values({ id: name, ranAt: now })
