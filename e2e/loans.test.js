@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { deactivate } from '../server/src/domain/leavers/deactivate.js';
+import { deactivateAll } from '../server/src/domain/leavers/deactivate.js';
 import { openLending } from '../server/test/loans.js';
 import { samplePath } from '../server/test/media.js';
 import { button, expect, shown, test } from './support/fixtures.js';
@@ -167,7 +167,7 @@ test('finance services a loan: a skip, a short month, a correction, a write-off'
   await inSheet(fin, 'Reverse entry');
   await see(ana, '$60.00 of $400.00 repaid');
 
-  await company.transact((tx) => deactivate(tx, company.ana.id));
+  await company.transact((tx) => deactivateAll(tx, [company.ana.id]));
   await fin.goto('./finance/manage');
   await button(fin, /^Portfolio/).click();
   await expect(fin.getByRole('list', { name: 'Outstanding by product' })).toContainText('$340.00');

@@ -6,6 +6,13 @@ import { ANY_ACCOUNT, PUBLIC, route } from '../route.js';
 
 const opaque = z.string().min(1).max(512);
 
+// What a browser and React Native's two HTTP clients call themselves. It only labels a session.
+const PLATFORMS = { browser: /^Mozilla/, android: /^okhttp/, ios: /CFNetwork/ };
+
+function platformOf({ headers }) {
+  return Object.keys(PLATFORMS).find((name) => PLATFORMS[name].test(headers['user-agent']));
+}
+
 export const routes = [
   route(
     'GET /auth/start',
@@ -49,7 +56,7 @@ export const routes = [
       body: z.object({ code: opaque, codeVerifier: opaque }),
       returns: z.object({ token: z.string() }),
     },
-    ({ context, body }) => signIn(context, body),
+    ({ context, body, request }) => signIn(context, body, platformOf(request)),
   ),
   route('DELETE /auth/session', { summary: 'Sign out', roles: ANY_ACCOUNT }, ({ context }) =>
     endSession(context),

@@ -2,6 +2,7 @@ import { FLAGS } from '@companion/rules/office/flags';
 import { officeSettingsInput } from '@companion/rules/office/schemas';
 import { z } from 'zod';
 import { listAuditEntries } from '../../domain/audit/queries.js';
+import { readChecklist } from '../../domain/office/checklist.js';
 import { configureOffice, listOfficeChoices } from '../../domain/office/configure.js';
 import { setFlag } from '../../domain/office/flags.js';
 import { route } from '../route.js';
@@ -15,11 +16,21 @@ const auditEntry = z.object({
   actorName: z.string().nullable(),
   action: z.string(),
   subjectId: z.string().nullable(),
+  subjectName: z.string().nullable(),
   details: z.looseObject({}),
   at: dateTime,
 });
 
 export const routes = [
+  route(
+    'GET /admin/checklist',
+    {
+      summary: 'What a new company has to set up',
+      roles,
+      returns: listOf(z.object({ key: z.string(), isDone: z.boolean() })),
+    },
+    ({ context }) => readChecklist(context),
+  ),
   route(
     'PATCH /admin/settings',
     { summary: 'Change office settings', roles, body: officeSettingsInput, returns: office },

@@ -2,7 +2,6 @@ import { FLAGS } from '@companion/rules/office/flags';
 import { profileInput } from '@companion/rules/people/profile';
 import { ROLES } from '@companion/rules/people/roles';
 import { z } from 'zod';
-import { deactivate } from '../../domain/leavers/deactivate.js';
 import { editProfile } from '../../domain/me/editProfile.js';
 import { readMe } from '../../domain/me/profile.js';
 import { readEntry, searchDirectory } from '../../domain/people/directory.js';
@@ -46,10 +45,5 @@ export const routes = [
     'GET /employees/:id',
     { summary: 'One directory entry', returns: directoryEntry },
     ({ context, params }) => readEntry(context, params.id),
-  ),
-  route(
-    'PUT /admin/employees/:id/deactivation',
-    { summary: 'Shut a leaver out and release what they held', roles: ['admin'] },
-    ({ context, params }) => deactivate(context, params.id),
   ),
 ];

@@ -1,9 +1,7 @@
 import { HOUR } from '@companion/rules/common/durations';
 import { forgetOldKeys } from '../../infra/idempotency.js';
 import { forgetExpiredLogins } from './login.js';
-import { endAllSessions, forgetExpiredSessions } from './sessions.js';
-
-export const releaseLeaver = endAllSessions;
+import { forgetExpiredSessions } from './sessions.js';
 
 export const jobs = [forgetExpiredLogins, forgetExpiredSessions, forgetOldKeys].map((work) => ({
   name: `auth.${work.name}`,

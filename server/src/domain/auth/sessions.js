@@ -1,4 +1,5 @@
 import { DAY, HOUR, after } from '@companion/rules/common/durations';
+import { forAll } from '../../infra/db/bulk.js';
 import { digest, newId, newSecret } from '../../infra/ids.js';
 import { audit } from '../audit/entries.js';
 import { ACCESS_CHANGED, findActor, requireByEmail } from '../people/accounts.js';
@@ -15,11 +16,18 @@ function isExpired(eb, now) {
   ]);
 }
 
-export async function startSession({ db, now }, employeeId) {
+export async function startSession({ db, now }, employeeId, platform = null) {
   const token = newSecret();
   await db
     .insertInto('sessions')
-    .values({ id: newId(), tokenHash: digest(token), employeeId, createdAt: now, lastUsedAt: now })
+    .values({
+      id: newId(),
+      tokenHash: digest(token),
+      employeeId,
+      platform,
+      createdAt: now,
+      lastUsedAt: now,
+    })
     .execute();
   return token;
 }
@@ -28,7 +36,7 @@ export function issueToken(context, email) {
   return context.transact(async (tx) => {
     const { id } = await requireByEmail(tx, email);
     await audit(tx, 'token.issued', id);
-    return startSession(tx, id);
+    return startSession(tx, id, 'script');
   });
 }
 
@@ -66,9 +74,35 @@ export function endSession(context) {
   });
 }
 
-export async function endAllSessions(tx, employeeId) {
-  await tx.db.deleteFrom('sessions').where('employeeId', '=', employeeId).execute();
-  tx.signal(ACCESS_CHANGED, [employeeId]);
+export async function endAllSessions(tx, employeeIds) {
+  if (employeeIds.length === 0) return;
+  await forAll(employeeIds, (ids) => tx.db.deleteFrom('sessions').where('employeeId', 'in', ids));
+  tx.signal(ACCESS_CHANGED, employeeIds);
+}
+
+export async function listSessions({ db, now, actor }, employeeId) {
+  const sessions = await db
+    .selectFrom('sessions')
+    .select(['id', 'platform', 'createdAt', 'lastUsedAt'])
+    .where('employeeId', '=', employeeId)
+    .where((eb) => eb.not(isExpired(eb, now)))
+    .orderBy('id', 'desc')
+    .execute();
+  return { items: sessions.map((row) => ({ ...row, isCurrent: row.id === actor.sessionId })) };
+}
+
+/** An admin signs someone out: everywhere, or given an `id`, on that phone or browser. */
+export function revokeSessions(context, { employeeId, id }) {
+  return context.transact(async (tx) => {
+    const ended = await tx.db
+      .deleteFrom('sessions')
+      .where((eb) => eb.and({ employeeId, id }))
+      .returning('id')
+      .execute();
+    if (ended.length === 0) return;
+    await audit(tx, 'session.revoked', employeeId, { count: ended.length });
+    tx.signal(ACCESS_CHANGED, [employeeId]);
+  });
 }
 
 export async function forgetExpiredSessions({ db, now }) {

@@ -2,6 +2,7 @@ import { forAll, upsertAll } from '../../infra/db/bulk.js';
 import { audit } from '../audit/entries.js';
 import { lockCurrency } from '../office/office.js';
 import { readEntry } from '../people/directory.js';
+import { refuseUnconfirmed } from '../people/identity.js';
 import { announce, changeLoans, lockLoans, refuseOwn } from './changes.js';
 
 export async function findPayProfiles({ db }, employeeIds) {
@@ -49,6 +50,7 @@ export function editPayProfile(context, employeeId, profile) {
   return changeLoans(context, async (tx) => {
     refuseOwn(tx, employeeId);
     await readEntry(tx, employeeId);
+    await refuseUnconfirmed(tx, employeeId);
     await savePayProfiles(tx, [{ ...profile, employeeId }]);
     await audit(tx, 'payProfile.changed', employeeId);
   });

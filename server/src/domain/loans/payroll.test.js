@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { dueByMonth } from '../../../test/loans.js';
 import { refused, startLending } from '../../../test/startLending.js';
-import { deactivate } from '../leavers/deactivate.js';
+import { deactivateAll } from '../leavers/deactivate.js';
 import { findExistingLoans, openExistingLoans } from './existingLoans.js';
 
 test('exporting freezes the lines and changes no balance; confirming twice counts once', async () => {
@@ -138,7 +138,7 @@ test('a leaver is left out of payroll, and is settled or written off', async () 
   const writeOff = (loanId) => act(loanId, 'write-off', { reason: 'Cannot be reached' });
   await refused(writeOff((await lend(ben, 30_000, 3)).id), { code: 'still_employed' });
 
-  await transact((tx) => deactivate(tx, ana.id));
+  await transact((tx) => deactivateAll(tx, [ana.id]));
   await runMonth('2027-03');
 
   expect((await finance.get('/finance/payroll-months/2027-03')).count).toBe(1);

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { PRODUCT, dueByMonth } from '../../../test/loans.js';
 import { startCompany } from '../../../test/startCompany.js';
 import { refused, startLending } from '../../../test/startLending.js';
-import { deactivate } from '../leavers/deactivate.js';
+import { deactivateAll } from '../leavers/deactivate.js';
 
 test('a request is checked against pay, and only one may wait', async () => {
   const { ana, cho, ask, offerTo } = await startLending();
@@ -134,7 +134,7 @@ test('leaving ends what was not paid out, and keeps the debt', async () => {
   await approve(await ask(ana, 1000, 1));
   const pending = await ask(ana, 1000, 1);
 
-  await transact((tx) => deactivate(tx, ana.id));
+  await transact((tx) => deactivateAll(tx, [ana.id]));
 
   expect((await finance.get(`/finance/loan-requests/${pending.id}`)).status).toBe('withdrawn');
   const waiting = await finance.get('/finance/waiting');

@@ -2,7 +2,7 @@ import { fold } from '@companion/rules/common/fold';
 import { forAll, upsertAll } from '../../infra/db/bulk.js';
 import { newId } from '../../infra/ids.js';
 import { toPeople, toRoles } from '../../infra/live/audience.js';
-import { EMPLOYEE_NO } from '../imports/employees.js';
+import { CONFIRMING_EMAIL, EMPLOYEE_NO } from '../imports/employees.js';
 import { lockLimits } from './cover.js';
 import { planCover } from './coverPlan.js';
 
@@ -58,6 +58,7 @@ export const coverImport = {
     { name: 'limit', type: 'amount', required: true, allowZero: true, aliases: ['annual limit'] },
     { name: 'used', type: 'amount', allowZero: true, aliases: ['amount used'] },
     { name: 'planYear', type: 'whole', min: 2000, max: 2999, aliases: ['policy year'] },
+    CONFIRMING_EMAIL,
   ],
   lock: lockLimits,
   plan: planCover,

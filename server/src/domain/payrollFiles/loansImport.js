@@ -1,7 +1,7 @@
 import { whyImpossible } from '@companion/rules/loans/existingLoan';
 import { MAX_MONTHS, METHODS, RATE_DECIMALS } from '@companion/rules/loans/limits';
 import { quoted } from '../../infra/tables/faults.js';
-import { EMPLOYEE_NO, labelOf, matchEmployees } from '../imports/employees.js';
+import { CONFIRMING_EMAIL, EMPLOYEE_NO, labelOf, matchEmployees } from '../imports/employees.js';
 import { lockLoans } from '../loans/changes.js';
 import { findExistingLoans, openExistingLoans } from '../loans/existingLoans.js';
 import { earliestOpenMonth } from '../loans/payrollCalendar.js';
@@ -107,6 +107,7 @@ export const loansImport = {
     },
     { name: 'method', type: 'choice', choices: METHODS, aliases: ['interest method'] },
     { name: 'nextMonth', type: 'month', aliases: ['next deduction'] },
+    CONFIRMING_EMAIL,
   ],
   lock: lockLoans,
   plan,

@@ -1,5 +1,5 @@
 import { payProfileInput } from '@companion/rules/loans/schemas';
-import { EMPLOYEE_NO, labelOf, matchEmployees } from '../imports/employees.js';
+import { CONFIRMING_EMAIL, EMPLOYEE_NO, labelOf, matchEmployees } from '../imports/employees.js';
 import { lockLoans } from '../loans/changes.js';
 import { findPayProfiles, savePayProfiles } from '../loans/payProfiles.js';
 
@@ -54,6 +54,7 @@ export const payImport = {
     },
     { name: 'contractEnd', type: 'date', aliases: ['contract end date', 'contract ends'] },
     { name: 'onHold', type: 'flag', aliases: ['hold'] },
+    CONFIRMING_EMAIL,
   ],
   lock: lockLoans,
   plan,

@@ -1,7 +1,8 @@
-import { ROLES } from '@companion/rules/people/roles';
+import { PROTECTED_ROLES, ROLES } from '@companion/rules/people/roles';
 import { toPeople } from '../../infra/live/audience.js';
-import { Refusal } from '../../infra/refusal.js';
+import { Refusal, conflict } from '../../infra/refusal.js';
 import { audit } from '../audit/entries.js';
+import { isEmailInDoubt } from './identity.js';
 
 export const ACCESS_CHANGED = 'access.changed';
 
@@ -52,8 +53,23 @@ export async function holdersOf({ db }, role) {
   return rows.map(({ id }) => id);
 }
 
+async function refuseDoubtfulEmail({ db }, employeeId) {
+  const employee = await db
+    .selectFrom('employees')
+    .selectAll()
+    .where('id', '=', employeeId)
+    .executeTakeFirstOrThrow();
+  if (!isEmailInDoubt(employee)) return;
+  throw conflict(
+    'email_unconfirmed',
+    `An admin moved ${employee.email} to employee ${employee.employeeNo}. They must first sign in with it.`,
+  );
+}
+
 export function grantRole(context, employeeId, role) {
   return context.transact(async (tx) => {
+    await tx.lock('admins');
+    if (PROTECTED_ROLES.includes(role)) await refuseDoubtfulEmail(tx, employeeId);
     const roles = role === 'guard' ? [role] : [...new Set([role, 'employee'])];
     await tx.db
       .insertInto('employeeRoles')

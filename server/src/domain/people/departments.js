@@ -1,6 +1,17 @@
 import { fold } from '@companion/rules/common/fold';
 import { insertAll } from '../../infra/db/bulk.js';
 import { newId } from '../../infra/ids.js';
+import { notFound } from '../../infra/refusal.js';
+
+export async function readDepartment({ db }, id) {
+  const department = await db
+    .selectFrom('departments')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!department) throw notFound('Department');
+  return department;
+}
 
 /** Creates the departments that are new, and returns a look-up from name to id. */
 export async function ensureDepartments({ db }, names) {

@@ -21,22 +21,31 @@ function toEntry({ avatarKey, ...entry }) {
   return { ...entry, avatarUrl: avatarUrlOf({ avatarKey }) };
 }
 
-export async function searchDirectory({ db }, { q = '', cursor, limit }) {
-  let query = entries(db).where('active', '=', true);
-  for (const word of foldedWords(q)) {
-    query = query.where((eb) => eb(eb.fn('strpos', ['searchText', eb.val(word)]), '>', 0));
-  }
-  if (cursor) {
-    const last = db.selectFrom('employees').select(['searchText', 'id']).where('id', '=', cursor);
-    query = query.where((eb) => eb(eb.refTuple('searchText', 'employees.id'), '>', last));
-  }
+/** One page of a query on employees, in order of name. */
+export async function pageByName(db, query, { cursor, limit }) {
+  const last = db
+    .selectFrom('employees')
+    .select(['searchText', 'id'])
+    .where('id', '=', cursor ?? '');
   const rows = await query
+    .$if(Boolean(cursor), (rest) =>
+      rest.where((eb) => eb(eb.refTuple('searchText', 'employees.id'), '>', last)),
+    )
     .orderBy('searchText')
     .orderBy('employees.id')
     .limit(limit + 1)
     .execute();
-  const items = rows.slice(0, limit).map(toEntry);
+  const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? items.at(-1).id : undefined };
+}
+
+export async function searchDirectory({ db }, { q = '', ...page }) {
+  let query = entries(db).where('active', '=', true);
+  for (const word of foldedWords(q)) {
+    query = query.where((eb) => eb(eb.fn('strpos', ['searchText', eb.val(word)]), '>', 0));
+  }
+  const { items, nextCursor } = await pageByName(db, query, page);
+  return { items: items.map(toEntry), nextCursor };
 }
 
 /** Directory entries by id. Leavers are included, since their messages and records remain. */

@@ -25,6 +25,7 @@ function toEmployee(person, departmentId) {
     id: person.id,
     employeeNo: person.employeeNo,
     email: person.email.toLowerCase(),
+    adminEmailEdit: person.adminEmailEdit ?? null,
     authSubject: person.authSubject || null,
     name: person.name,
     title: person.title ?? '',

@@ -1,4 +1,5 @@
 import { DAY, SECOND } from '@companion/rules/common/durations';
+import { hasRows } from '../../infra/db/hasRows.js';
 import { isEmployee } from '../media/access.js';
 import { findCalendar } from '../office/office.js';
 import { callOff } from './callOff.js';
@@ -44,3 +45,7 @@ export const jobs = [
     run: (context) => context.transact(forgetOldWatches),
   },
 ];
+
+export async function setUpSteps({ db }) {
+  return { rooms: await hasRows(db.selectFrom('rooms').where('active', '=', true)) };
+}

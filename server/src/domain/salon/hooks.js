@@ -1,5 +1,6 @@
 import { MINUTE } from '@companion/rules/common/durations';
 import { SERVICES } from '@companion/rules/salon/booking';
+import { hasRows } from '../../infra/db/hasRows.js';
 import { findCalendar } from '../office/office.js';
 import { freeSeat } from './cancelling.js';
 import { editDiary } from './diary.js';
@@ -43,4 +44,8 @@ export async function appointments(context) {
     end: visit.end,
     link: `/${visit.service}?tab=upcoming`,
   }));
+}
+
+export async function setUpSteps({ db }) {
+  return { salon: await hasRows(db.selectFrom('serviceSlots').where('removed', '=', false)) };
 }

@@ -1,23 +1,61 @@
 import { PROTECTED_ROLES, ROLES, holdsAny } from '@companion/rules/people/roles';
 import { quoted } from '../../infra/tables/faults.js';
 import { labelOf } from '../imports/employees.js';
+import { findPrivateDataHolders } from '../people/identity.js';
 
-function roleObjection(role, { before, after }) {
-  if (!ROLES.includes(role)) return `${quoted(role)} is not one of ${ROLES.join(', ')}`;
-  if (PROTECTED_ROLES.includes(role) && !before?.roles.includes(role)) {
-    return `An import cannot give the ${role} role. Leave it out, then use “companion grant”`;
+function protectedRoleObjection(role, { isByHand, before, after }, actor) {
+  if (!isByHand) {
+    return {
+      message: `An import cannot give the ${role} role. Leave it out, then use “companion grant”`,
+    };
   }
-  if (role === 'approver' && after.active && after.approves.length === 0) {
-    return 'An approver needs a department in the approves column';
+  if (!actor.roles.includes(role)) {
+    return {
+      code: 'missing_role',
+      message: `Only an admin who has the ${role} role, or “companion grant” on the server, can give it`,
+    };
+  }
+  if (before && (before.adminEmailEdit === 'changed' || before.email !== after.email)) {
+    return {
+      message: `With an email that an admin changed, only “companion grant” on the server can give the ${role} role`,
+    };
   }
   return undefined;
 }
 
-function checkRoles(listed) {
+function roleObjection(role, entry, actor) {
+  const { before, after } = entry;
+  if (!ROLES.includes(role))
+    return { message: `${quoted(role)} is not one of ${ROLES.join(', ')}` };
+  if (PROTECTED_ROLES.includes(role) && !before?.roles.includes(role)) {
+    return protectedRoleObjection(role, entry, actor);
+  }
+  if (role === 'approver' && after.active && after.approves.length === 0) {
+    return { message: 'An approver needs a department in the approves column' };
+  }
+  return undefined;
+}
+
+function deviceObjection({ before, after }) {
+  if (after.roles.includes('employee')) return undefined;
+  // Their chats and bookings would live on under an account that is in no directory.
+  if (before?.roles.includes('employee')) {
+    return {
+      message:
+        'A person cannot become a shared device. Give them “employee, guard”, or add the device under a number of its own',
+    };
+  }
+  if (after.approves.length > 0) {
+    return { column: 'approves', message: 'A shared device cannot be an approver' };
+  }
+  return undefined;
+}
+
+function checkRoles({ actor }, listed) {
   return listed.flatMap((entry) =>
-    entry.listedRoles
-      .map((role) => ({ row: entry.row, column: 'roles', message: roleObjection(role, entry) }))
-      .filter(({ message }) => message),
+    [...entry.listedRoles.map((role) => roleObjection(role, entry, actor)), deviceObjection(entry)]
+      .filter(Boolean)
+      .map((objection) => ({ row: entry.row, column: 'roles', ...objection })),
   );
 }
 
@@ -34,7 +72,12 @@ function checkTaken(column, listed, staff) {
   return listed.flatMap(({ row, employeeId, after: { [column]: value } }) => {
     const owner = value && owners.get(value);
     if (!owner || owner.id === employeeId) return [];
-    return { row, column, message: `${quoted(value)} already belongs to ${labelOf(owner)}` };
+    return {
+      row,
+      column,
+      code: 'taken',
+      message: `${quoted(value)} already belongs to ${labelOf(owner)}`,
+    };
   });
 }
 
@@ -45,10 +88,7 @@ async function checkIdentities(context, listed) {
   );
   const readdressed = listed.filter(({ before, after }) => before && before.email !== after.email);
   const ids = readdressed.map(({ employeeId }) => employeeId);
-  const guarded = new Set();
-  for (const withPrivateData of context.services.hooks('withPrivateData')) {
-    for (const id of await withPrivateData(context, ids)) guarded.add(id);
-  }
+  const guarded = await findPrivateDataHolders(context, ids);
 
   const byCommand =
     (column, what) =>
@@ -73,12 +113,13 @@ function checkAdmins(entries, staff) {
 
   const { row, label, after } = losing.at(-1);
   const message = `The last admin, ${label}, cannot be removed`;
-  return [row ? { row, column: after.active ? 'roles' : 'active', message } : { message }];
+  const place = row && { row, column: after.active ? 'roles' : 'active' };
+  return [{ ...place, code: 'last_admin', message }];
 }
 
 export async function findObjections(context, { staff, listed, missing }) {
   return [
-    ...checkRoles(listed),
+    ...checkRoles(context, listed),
     ...checkTaken('email', listed, staff),
     ...(context.actor
       ? await checkIdentities(context, listed)

@@ -19,17 +19,20 @@ function replacing(cell, earlier) {
   return cell === undefined ? earlier : (cell ?? '');
 }
 
-function listedRoles({ roles }) {
+function listedRoles({ roles, isByHand }) {
+  if (isByHand) return roles;
   return roles
     ?.toLowerCase()
     .split(/[\s,;|/]+/)
     .filter(Boolean);
 }
 
-function rolesAfter(listed, earlier, active) {
+function rolesAfter(listed, earlier, { active, isByHand }) {
   // Bringing a leaver back must not be a way to grant these.
   const isReturning = active && !earlier.active;
-  const kept = earlier.roles.filter((role) => PROTECTED_ROLES.includes(role) && !isReturning);
+  const kept = ((isByHand && listed) || earlier.roles).filter(
+    (role) => PROTECTED_ROLES.includes(role) && !isReturning,
+  );
   const plain = (listed ?? earlier.roles).filter(
     (role) => ![...PROTECTED_ROLES, 'approver'].includes(role),
   );
@@ -38,6 +41,7 @@ function rolesAfter(listed, earlier, active) {
 
 // A department's own name may hold a comma, so a known name is never split.
 function approvedIn(cell, departments) {
+  if (Array.isArray(cell)) return cell.toSorted();
   const split = (text, separator) =>
     departments.has(text) ? [text] : text.split(separator).map((part) => part.trim());
   const names = split(cell ?? '', /[;|]/).flatMap((part) => split(part, ','));
@@ -52,6 +56,7 @@ function toEntry(row, before, departments) {
     row.approves === undefined ? earlier.approves : approvedIn(row.approves, departments);
   return {
     row: row.row,
+    isByHand: row.isByHand,
     employeeId: before?.id,
     employeeNo: row.employeeNo,
     label: labelOf(row),
@@ -66,7 +71,7 @@ function toEntry(row, before, departments) {
       // These are also set outside the file, so a blank leaves them alone.
       deskLocation: row.deskLocation ?? earlier.deskLocation,
       authSubject: row.authSubject ?? earlier.authSubject,
-      roles: rolesAfter(listed, earlier, active),
+      roles: rolesAfter(listed, earlier, { active, isByHand: row.isByHand }),
       approves: active ? approves : [],
       active,
     },

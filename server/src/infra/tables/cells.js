@@ -1,5 +1,6 @@
 import { fold } from '@companion/rules/common/fold';
 import { parseAmount, provenDecimalMark } from '@companion/rules/money/parse';
+import { isEmail } from '@companion/rules/people/email';
 import { readDate, readMonth } from './dates.js';
 import { SAVE_AS_UTF8, isGarbled, quoted } from './faults.js';
 import { textOf } from './header.js';
@@ -31,8 +32,7 @@ function readCode(text, column, _options, cell) {
 }
 
 function readEmail(text) {
-  const isEmail = text.length <= 254 && /^[^\s@,;:<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/.test(text);
-  return isEmail ? { value: text.toLowerCase() } : refuse(text, 'is not an email address');
+  return isEmail(text) ? { value: text.toLowerCase() } : refuse(text, 'is not an email address');
 }
 
 function readAmount(text, column, money, cell) {

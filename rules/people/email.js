@@ -1,0 +1,3 @@
+export function isEmail(text) {
+  return text.length <= 254 && /^[^\s@,;:<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/.test(text);
+}

@@ -1,0 +1,3 @@
+export async function hasRows(query) {
+  return Boolean(await query.selectAll().limit(1).executeTakeFirst());
+}
