@@ -24,7 +24,7 @@ export function FloatingDay({ ref }) {
   if (time === null) return null;
   return (
     <View aria-hidden style={styles.top}>
-      <DayPill time={time} />
+      <DayPill time={time} isFloating />
     </View>
   );
 }

@@ -3,10 +3,16 @@ import { useColors } from '../../theme/useColors';
 import { Text } from '../ui/Text';
 
 /** Words that nobody sent: a day, a change to the group, a hint. */
-export function WallpaperNote({ text, ...props }) {
+export function WallpaperNote({ text, isFloating }) {
+  const backgroundColor = useColors()[isFloating ? 'overPhoto' : 'otherBubble'];
   return (
-    <View {...props} style={[styles.pill, { backgroundColor: useColors().otherBubble }]}>
-      <Text variant="caption" weight="medium" tone="otherBubbleTime" center>
+    <View style={[styles.pill, { backgroundColor }]}>
+      <Text
+        variant="caption"
+        weight="medium"
+        tone={isFloating ? 'paper' : 'otherBubbleTime'}
+        center
+      >
         {text}
       </Text>
     </View>

@@ -6,7 +6,7 @@ function clamp(value, least, most) {
 
 /**
  * Where a menu of `size` goes within `room`: under its bubble if it fits, else above it, and
- * otherwise as near as it can, on the side that leaves the start of the bubble in view.
+ * otherwise as near as it can.
  */
 export function placeMenu(anchor, size, room) {
   const [highest, lowest] = [room.top + MARGIN, room.bottom - MARGIN - size.height];
@@ -14,9 +14,10 @@ export function placeMenu(anchor, size, room) {
   const above = anchor.y - MARGIN - size.height;
   const fitsOnlyAbove = below > lowest && above >= highest;
   const left = anchor.isOwn ? anchor.x + anchor.width - size.width : anchor.x;
+  const side = Math.min(MARGIN, (room.width - size.width) / 2);
   return {
     top: clamp(fitsOnlyAbove ? above : below, highest, lowest),
-    left: clamp(left, MARGIN, room.width - MARGIN - size.width),
+    left: clamp(left, side, room.width - side - size.width),
     maxHeight: room.bottom - room.top - 2 * MARGIN,
   };
 }

@@ -36,7 +36,7 @@ export function ConversationScreen() {
   const list = useIsWide() && <ConversationsPane selectedId={id} />;
   return (
     <SplitView list={list}>
-      <OpenedById key={`${id}/${seq}`} id={id} seq={Number(seq)} />
+      <OpenedById key={`${id}/${seq}`} id={id} seq={Number(seq) || undefined} />
     </SplitView>
   );
 }
