@@ -1,8 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
-import { readFile } from 'node:fs/promises';
 import { doorCodeOf } from '../rules/rooms/doorCodes.js';
 import { samplePath } from '../server/test/media.js';
 import { addRoom, alertsOf, at, book, span } from '../server/test/rooms.js';
+import { download, expectAccessible } from './support/checks.js';
 import { button, expect, shown } from './support/fixtures.js';
 import { test } from './support/qrCamera.js';
 
@@ -19,18 +18,6 @@ async function office(start, time = '09:01') {
     roomB: await addRoom(company, 'Room B', { capacity: 2 }),
     roomC: await addRoom(company, 'Room C', { capacity: 8, floor: '2', equipment: ['video'] }),
   };
-}
-
-async function expectAccessible(page) {
-  expect(
-    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations,
-  ).toEqual([]);
-}
-
-async function downloaded(page, name) {
-  const download = page.waitForEvent('download');
-  await button(page, name).click();
-  return readFile(await (await download).path(), 'utf8');
 }
 
 test('check 4: With Room A booked 10:00–11:00, try to book 10:30–11:30: the app says the slot is taken', async ({
@@ -97,7 +84,9 @@ test('a room is found and booked at one tap, then shared, moved, extended and ca
   await button(page, 'Extend by 30 minutes').click();
   await expect(shown(page, 'Today, 09:30–10:30')).toBeVisible();
   expect(await bookingsOf(ben)).toMatchObject([{ title: 'Design review', ...span('09:30–10:30') }]);
-  expect(await downloaded(page, 'Share as a calendar file')).toContain('SUMMARY:Design review');
+  expect(await download(page, button(page, 'Share as a calendar file'))).toContain(
+    'SUMMARY:Design review',
+  );
 
   await button(page, 'Back').click();
   await button(page, 'Book 09:15–09:45 in Room C').click();
@@ -236,7 +225,7 @@ test('an admin adds, blocks and deactivates rooms, cancels a booking and exports
     '50',
   ]);
   await expectAccessible(page);
-  expect(await downloaded(page, 'Export CSV')).toContain('Room B,1,1.5,');
+  expect(await download(page, button(page, 'Export CSV'))).toContain('Room B,1,1.5,');
 
   await tab(page, 'Bookings').click();
   await button(page, /Ben Okoro/).click();

@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-import { AxeBuilder } from '@axe-core/playwright';
 import { toStaff } from '../server/src/infra/live/audience.js';
 import {
   addSlot,
@@ -12,6 +10,7 @@ import {
   saveTemplate,
   slotsSeenBy,
 } from '../server/test/salon.js';
+import { download, expectAccessible } from './support/checks.js';
 import { button, expect, shown, test } from './support/fixtures.js';
 
 const tab = (page, name) => page.getByRole('tab', { name });
@@ -19,27 +18,10 @@ const radio = (page, name) => page.getByRole('radio', { name });
 const sheet = (page) => page.getByRole('dialog');
 const answer = (page, name) => button(page.getByRole('alertdialog'), name).click();
 
-async function expectAccessible(page) {
-  // A sheet fades in, and its contrast counts only once it has.
-  await page.waitForFunction(() => {
-    let part = document.querySelector('[role=dialog]');
-    while (part && getComputedStyle(part).opacity === '1') part = part.parentElement;
-    return !part;
-  });
-  await page.mouse.move(0, 0);
-  const axe = new AxeBuilder({ page }).setLegacyMode().withTags(['wcag2a', 'wcag2aa']);
-  expect((await axe.analyze()).violations).toEqual([]);
-}
-
 /** Open apps learn the server's time with their profile. */
 async function travelTo(company, instant) {
   company.clock.set(instant);
   await company.transact(async (tx) => tx.publish(toStaff, 'me.changed', {}));
-}
-
-async function download(page, control) {
-  const [file] = await Promise.all([page.waitForEvent('download'), control.click()]);
-  return readFile(await file.path(), 'utf8');
 }
 
 test('a seat goes from booking through the waitlist to attended, on three screens without a refresh', async ({

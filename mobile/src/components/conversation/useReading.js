@@ -1,6 +1,6 @@
-import { useCallback, useContext, useEffect, useRef, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
-import { isForeground, onForegroundChange } from '../../device/lifecycle';
+import { useIsInFront } from '../../hooks/useIsInFront';
 import { OnScreenContext } from '../../hooks/useQuery';
 import { markRead, setOpenConversation } from '../../stores/chat/reading';
 import { useOpenConversation, useView } from './viewState';
@@ -22,7 +22,7 @@ function seqsOf(tokens) {
 export function useReading(conversation, { messages, hasNewer }) {
   const { timeline } = useOpenConversation();
   const isOnScreen = useContext(OnScreenContext);
-  const isInFront = useSyncExternalStore(onForegroundChange, isForeground);
+  const isInFront = useIsInFront();
   const isSearching = useView((view) => view.isSearching);
   const isStopgap = useStore(timeline.store, (state) => state.isStopgap);
   const isWatching = isOnScreen && isInFront && !isSearching && !isStopgap;

@@ -3,7 +3,7 @@ import { approveSkip, cancelLoan, rejectSkip, writeOff } from '../../api/finance
 import { useAction } from '../../hooks/useAction';
 import { useMoney } from '../../hooks/useMoney';
 import { ButtonPair } from './ButtonPair';
-import { ReasonSheet } from './ReasonSheet';
+import { ExplainSheet } from './ExplainSheet';
 import { PayoutSheet, RepaymentSheet } from './TransferSheets';
 
 function PayoutActions({ loan, open, close }) {
@@ -14,7 +14,7 @@ function PayoutActions({ loan, open, close }) {
     <ButtonPair
       other={{
         label: title,
-        onPress: () => open(<ReasonSheet title={title} send={send} onClose={close} />),
+        onPress: () => open(<ExplainSheet title={title} send={send} onClose={close} />),
       }}
       main={{
         label: t('finance.loan.payOut'),
@@ -29,7 +29,7 @@ function RepaymentActions({ loan, open, close }) {
   const title = t('finance.loan.writeOff');
   const note = t('finance.loan.writeOffNote', { amount: useMoney().format(loan.balance) });
   const send = (why, options) => writeOff(loan.id, why, options);
-  const writingOff = <ReasonSheet title={title} note={note} send={send} onClose={close} />;
+  const writingOff = <ExplainSheet title={title} note={note} send={send} onClose={close} />;
   return (
     <ButtonPair
       other={!loan.employee.active && { label: title, onPress: () => open(writingOff) }}
@@ -55,7 +55,7 @@ export function SkipActions({ skip, open, close }) {
   const approval = useAction(approveSkip);
   const send = (why, options) => rejectSkip(skip.id, why, options);
   const rejecting = (
-    <ReasonSheet title={t('finance.loan.rejectSkip')} send={send} onClose={close} />
+    <ExplainSheet title={t('finance.loan.rejectSkip')} send={send} onClose={close} />
   );
   return (
     <ButtonPair

@@ -2,9 +2,8 @@ import { siteInput, siteNameInput } from '@companion/rules/lunch/schemas';
 import { useTranslation } from 'react-i18next';
 import { addLunchSite, renameLunchSite } from '../../api/lunch';
 import { useServerForm } from '../../hooks/useServerForm';
-import { SubmitButton } from '../form/SubmitButton';
+import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
-import { Sheet } from '../ui/Sheet';
 
 /** Renames `site`, or without one adds a site. */
 export function SiteSheet({ site, onClose }) {
@@ -16,10 +15,10 @@ export function SiteSheet({ site, onClose }) {
     onDone: onClose,
   });
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={t(site ? 'lunch.admin.rename' : 'lunch.admin.add')}
       onClose={onClose}
-      footer={<SubmitButton form={form} label={t('actions.save')} />}
     >
       <TextField form={form} name="name" label={t('lunch.admin.name')} />
       {site ? null : (
@@ -32,6 +31,6 @@ export function SiteSheet({ site, onClose }) {
           autoCorrect={false}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { decideClaim } from '../../api/medical';
 import { useServerForm } from '../../hooks/useServerForm';
 import { claimsToReviewQuery } from '../../stores/medical';
-import { showToast } from '../../stores/overlays';
+import { confirmDiscard, showToast } from '../../stores/overlays';
 import { TextField } from '../form/TextField';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -40,6 +40,10 @@ export function DecisionSheet({ claim, onClose }) {
     };
   }
 
+  async function close() {
+    if (!form.getValues('comment') || (await confirmDiscard())) onClose();
+  }
+
   const footer = (
     <>
       <TextField form={form} name="comment" label={t('medical.comment')} />
@@ -49,7 +53,7 @@ export function DecisionSheet({ claim, onClose }) {
     </>
   );
   return (
-    <Sheet title={employee.name} footer={footer} onClose={onClose}>
+    <Sheet title={employee.name} footer={footer} onClose={close}>
       <Notice tone="warning" message={isOverLimit && t('medical.cannotApprove')} />
       <Notice tone="warning" message={!member.active && t('medical.coverEnded')} />
       <ClaimDetails claim={claim} />

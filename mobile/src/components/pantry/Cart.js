@@ -8,12 +8,11 @@ import { useQuery } from '../../hooks/useQuery';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useMe } from '../../stores/account';
 import { emptyCart, menuQuery, useCart } from '../../stores/pantry';
-import { SubmitButton } from '../form/SubmitButton';
+import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
 import { Button } from '../ui/Button';
 import { Fact } from '../ui/Fact';
 import { Row } from '../ui/Row';
-import { Sheet } from '../ui/Sheet';
 import { Quantity } from './Quantity';
 
 /** The menu's items that are in the cart, each with its `qty`. */
@@ -47,23 +46,30 @@ export function Cart({ lines, onPlaced }) {
         onPress={() => setOpen(true)}
       />
       {isOpen ? (
-        <Sheet
+        <FormSheet
+          form={form}
           title={t('pantry.cart')}
           onClose={() => setOpen(false)}
-          footer={<SubmitButton form={form} label={t('pantry.place')} />}
+          submit={{ label: t('pantry.place') }}
+          // The form outlives the sheet, so closing it loses nothing.
+          hasUnsaved={false}
         >
           {lines.map((line) => (
             <Row
               key={line.id}
               title={line.name}
-              detail={t('pantry.points', { count: line.points * line.qty })}
+              detail={
+                line.available
+                  ? t('pantry.points', { count: line.points * line.qty })
+                  : t('pantry.unavailable')
+              }
               trailing={<Quantity item={line} />}
               style={styles.line}
             />
           ))}
           <Fact label={t('pantry.total')} value={points} />
           <TextField form={form} name="deskLocation" label={t('pantry.desk')} />
-        </Sheet>
+        </FormSheet>
       ) : null}
     </>
   );

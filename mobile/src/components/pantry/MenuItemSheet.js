@@ -6,11 +6,10 @@ import { useAction } from '../../hooks/useAction';
 import { useServerForm } from '../../hooks/useServerForm';
 import { confirm } from '../../stores/overlays';
 import { ChoiceField } from '../form/ChoiceField';
-import { SubmitButton } from '../form/SubmitButton';
+import { FormSheet } from '../form/FormSheet';
 import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
 import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
 
 export function MenuItemSheet({ item, onClose }) {
   const { t } = useTranslation();
@@ -34,11 +33,7 @@ export function MenuItemSheet({ item, onClose }) {
   }
 
   return (
-    <Sheet
-      title={id ? name : t('pantry.manage.newItem')}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label={t('actions.save')} />}
-    >
+    <FormSheet form={form} title={id ? name : t('pantry.manage.newItem')} onClose={onClose}>
       <TextField form={form} name="name" label={t('pantry.manage.name')} />
       <ChoiceField
         form={form}
@@ -51,6 +46,6 @@ export function MenuItemSheet({ item, onClose }) {
       {id ? (
         <Button kind="text" destructive label={t('actions.remove')} onPress={askToRemove} />
       ) : null}
-    </Sheet>
+    </FormSheet>
   );
 }

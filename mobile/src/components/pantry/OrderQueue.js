@@ -5,33 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { advanceOrder, declineOrder } from '../../api/pantry';
 import { useAction } from '../../hooks/useAction';
 import { useQuery } from '../../hooks/useQuery';
-import { useServerForm } from '../../hooks/useServerForm';
 import { queueQuery } from '../../stores/pantry';
-import { SubmitButton } from '../form/SubmitButton';
-import { TextField } from '../form/TextField';
+import { ReasonSheet } from '../form/ReasonSheet';
 import { Button } from '../ui/Button';
 import { QueryList } from '../ui/QueryList';
-import { Sheet } from '../ui/Sheet';
 import { OrderCard } from './OrderCard';
-
-function DeclineSheet({ id, onClose }) {
-  const { t } = useTranslation();
-  const form = useServerForm({
-    schema: declineInput,
-    defaultValues: { comment: '' },
-    send: (reason, options) => declineOrder(id, reason, options),
-    onDone: onClose,
-  });
-  return (
-    <Sheet
-      title={t('pantry.declineTitle')}
-      onClose={onClose}
-      footer={<SubmitButton form={form} destructive label={t('pantry.decline')} />}
-    >
-      <TextField form={form} name="comment" label={t('pantry.reason')} />
-    </Sheet>
-  );
-}
 
 function QueuedOrder({ order, onDecline }) {
   const { t } = useTranslation();
@@ -64,7 +42,16 @@ export function OrderQueue() {
           <QueuedOrder order={order} onDecline={() => setDecliningId(order.id)} />
         )}
       />
-      {decliningId ? <DeclineSheet id={decliningId} onClose={() => setDecliningId(null)} /> : null}
+      {decliningId ? (
+        <ReasonSheet
+          title={t('pantry.declineTitle')}
+          submitLabel={t('pantry.decline')}
+          schema={declineInput}
+          field={{ label: t('pantry.reason') }}
+          send={(reason, options) => declineOrder(decliningId, reason, options)}
+          onClose={() => setDecliningId(null)}
+        />
+      ) : null}
     </>
   );
 }

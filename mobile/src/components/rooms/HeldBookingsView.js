@@ -6,11 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { cancelAnyBooking } from '../../api/roomsAdmin';
 import { useNow } from '../../hooks/useNow';
 import { useQuery } from '../../hooks/useQuery';
-import { useServerForm } from '../../hooks/useServerForm';
 import { showToast } from '../../stores/overlays';
 import { heldBookingsQuery } from '../../stores/roomsAdmin';
-import { FormSheet } from '../form/FormSheet';
-import { TextField } from '../form/TextField';
+import { ReasonSheet } from '../form/ReasonSheet';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { QueryList } from '../ui/QueryList';
@@ -19,33 +17,25 @@ import { HeldBookingRow } from './HeldBookingRow';
 
 function CancelSheet({ booking, onClose }) {
   const { t } = useTranslation();
-  const form = useServerForm({
-    schema: reasonInput,
-    defaultValues: { reason: '' },
-    send: (values, options) => cancelAnyBooking(booking.id, values, options),
-    onDone() {
-      showToast(t('rooms.admin.cancelled'));
-      onClose();
-    },
-  });
+
+  async function send(values, options) {
+    await cancelAnyBooking(booking.id, values, options);
+    showToast(t('rooms.admin.cancelled'));
+  }
 
   return (
-    <FormSheet
-      form={form}
+    <ReasonSheet
       title={t('rooms.cancel.question')}
-      submit={{ destructive: true, label: t('rooms.cancel.action') }}
+      submitLabel={t('rooms.cancel.action')}
+      schema={reasonInput}
+      field={{ label: t('rooms.admin.reason'), note: t('rooms.admin.cancelReasonNote') }}
+      send={send}
       onClose={onClose}
     >
       <Card flush>
         <HeldBookingRow booking={booking} />
       </Card>
-      <TextField
-        form={form}
-        name="reason"
-        label={t('rooms.admin.reason')}
-        note={t('rooms.admin.cancelReasonNote')}
-      />
-    </FormSheet>
+    </ReasonSheet>
   );
 }
 

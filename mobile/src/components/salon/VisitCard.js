@@ -4,12 +4,12 @@ import {
   isUnseenPromotion,
   mayCancel,
 } from '@companion/rules/salon/booking';
-import { useContext, useEffect, useSyncExternalStore } from 'react';
+import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { acknowledgePromotion, cancelVisit, downloadVisit, reportAbsence } from '../../api/salon';
-import { isForeground, onForegroundChange } from '../../device/lifecycle';
 import { saveFile } from '../../device/saveFile';
 import { useAction } from '../../hooks/useAction';
+import { useIsInFront } from '../../hooks/useIsInFront';
 import { useOffice } from '../../hooks/useOffice';
 import { OnScreenContext } from '../../hooks/useQuery';
 import { confirm, showToast } from '../../stores/overlays';
@@ -26,7 +26,7 @@ import { titleOf } from './words';
 /** A promotion counts as seen only once its card is really in front of the person. */
 function useAcknowledgement(visit, now) {
   const isOnScreen = useContext(OnScreenContext);
-  const isInFront = useSyncExternalStore(onForegroundChange, isForeground);
+  const isInFront = useIsInFront();
   const isDue = isOnScreen && isInFront && isUnseenPromotion(visit) && !hasStarted(visit, now);
 
   useEffect(() => {

@@ -1,8 +1,8 @@
-import { useContext, useEffect, useState, useSyncExternalStore } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { QrCamera, openCamera } from '../../device/QrCamera';
-import { isForeground, onForegroundChange } from '../../device/lifecycle';
+import { useIsInFront } from '../../hooks/useIsInFront';
 import { OnScreenContext } from '../../hooks/useQuery';
 import { useColors } from '../../theme/useColors';
 import { createReadLatch } from '../../utils/readLatch';
@@ -42,7 +42,7 @@ export function Scanner({ facing = 'back', hint, reason, onScan }) {
   const { t } = useTranslation();
   const colors = useColors();
   const isOnScreen = useContext(OnScreenContext);
-  const isInFront = useSyncExternalStore(onForegroundChange, isForeground);
+  const isInFront = useIsInFront();
   const { status, retry, fail } = useCamera(isOnScreen, isInFront);
   const [isNewRead] = useState(createReadLatch);
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { reverseEntry } from '../../api/finance';
 import { BorrowerCard } from '../../components/finance/Borrower';
 import { LoanActions, SkipActions } from '../../components/finance/LoanActions';
-import { ReasonSheet } from '../../components/finance/ReasonSheet';
+import { ExplainSheet } from '../../components/finance/ExplainSheet';
 import { Screen } from '../../components/layout/Screen';
 import { Ledger } from '../../components/loans/Ledger';
 import { LoanOverview } from '../../components/loans/LoanOverview';
@@ -28,7 +28,7 @@ export function ServicingScreen() {
 
   function reverse(entry) {
     open(
-      <ReasonSheet
+      <ExplainSheet
         title={t('finance.loan.reverse')}
         note={t('finance.loan.reverseNote')}
         send={(why, options) => reverseEntry(id, entry.id, why, options)}

@@ -21,10 +21,10 @@ export function useServiceWeek(service, weekStart, now) {
   const isLastWeek = week.data?.nextWeekOpensAt <= weekStart;
   const current = isLastWeek ? undefined : week.data;
 
-  // People wait on this screen for Monday to begin.
+  // People wait on this screen for Monday to begin. A clock that runs early asks again.
   useEffect(() => {
     if (isLastWeek) serviceWeekQuery.invalidate();
-  }, [isLastWeek]);
+  }, [isLastWeek, now]);
 
   return {
     week: { ...week, data: current && { ...current, items: withLiveSeats(current.items, heard) } },
