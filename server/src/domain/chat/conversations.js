@@ -81,8 +81,8 @@ async function describe(context, own) {
     const members = membersIn(row.id);
     const others = members.filter(({ employeeId }) => employeeId !== actor.id);
     const peer = peers.get(peerIdOf(row)) ?? null;
-    return {
-      ...row,
+    // In place, because copying hundreds of rows this wide is slow.
+    return Object.assign(row, {
       peer,
       title: row.name ?? peer?.name ?? '',
       avatarUrl: peer?.avatarUrl ?? avatarUrlOf({ avatarKey: row.photoKey }),
@@ -92,7 +92,7 @@ async function describe(context, own) {
       mentionCount: mentionsIn(row.id).filter(
         (message) => message.seq <= row.lastSeq && isMentioned(message, actor.id),
       ).length,
-    };
+    });
   });
 }
 

@@ -21,7 +21,7 @@ export async function openSqliteThread(file, { readOnly }) {
       worker.postMessage({ sql, parameters });
       const { result, error } = await new Promise((resolve) => waiting.push(resolve));
       if (error) throw Object.assign(new Error(error.message), { code: error.code });
-      return result;
+      return result.rowsAsJson ? { rows: JSON.parse(result.rowsAsJson) } : result;
     },
     async close() {
       worker.postMessage('close');

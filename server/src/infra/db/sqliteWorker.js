@@ -48,7 +48,8 @@ function execute({ sql, parameters }) {
   for (const [name, decode] of decoders) {
     for (const row of rows) if (row[name] !== null) row[name] = decode(row[name]);
   }
-  return { rows };
+  // As text, rows cross to the main thread quicker than when cloned, and are quicker to use there.
+  return { rowsAsJson: JSON.stringify(rows) };
 }
 
 parentPort.on('message', (query) => {
