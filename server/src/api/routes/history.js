@@ -32,8 +32,8 @@ export const routes = [
   route(
     'GET /conversations/:id/changes',
     {
-      summary: 'Messages added or altered since a change count',
-      query: limited.extend({ since: position }),
+      summary: 'Messages added or altered since a change count, or only the deleted ones',
+      query: limited.extend({ since: position, only: z.enum(['deleted']).optional() }),
       returns: counted.extend({ hasMore: z.boolean() }),
     },
     ({ context, params, query }) => readChanges(context, params.id, query),

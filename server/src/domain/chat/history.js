@@ -33,11 +33,12 @@ export async function readHistory(context, conversationId, page) {
 }
 
 /** The messages that were added or altered after change `since`, as they now are. */
-export async function readChanges(context, conversationId, { since, limit }) {
+export async function readChanges(context, conversationId, { since, only, limit }) {
   const { changeCount } = await requireMembership(context, conversationId);
   const found = await loadMessages(
     messagesOf(context, conversationId)
       .where('messages.changeNo', '>', since)
+      .$if(only === 'deleted', (query) => query.where('messages.deletedAt', 'is not', null))
       .orderBy('messages.changeNo')
       .limit(limit + 1),
   );

@@ -109,6 +109,7 @@ test('the changes since a count bring each altered message once, in pages', asyn
     hasMore: true,
   });
   expect(await since(5)).toMatchObject({ items: [{ seq: 2 }], changeCount: 6, hasMore: false });
+  expect(await since('0&only=deleted')).toMatchObject({ items: [{ seq: 2 }], hasMore: false });
 });
 
 test('a forwarded copy reveals nothing of its source, and outlives it', async () => {
