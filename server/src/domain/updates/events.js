@@ -2,9 +2,10 @@ import { toPeople, toRoles, toStaff } from '../../infra/live/audience.js';
 import { holdersOf } from '../people/accounts.js';
 import { notify, settleNotifications } from '../notifications/notify.js';
 
-export async function tellOfPublication(tx, type, id, alert) {
+export async function tellOfPublication(tx, type, id, { exceptIds = [], ...alert }) {
   tx.publish(toStaff, type, { id });
-  const readers = (await holdersOf(tx, 'employee')).filter((reader) => reader !== tx.actor?.id);
+  const spared = new Set([tx.actor?.id, ...exceptIds]);
+  const readers = (await holdersOf(tx, 'employee')).filter((reader) => !spared.has(reader));
   await notify(tx, readers, { module: 'updates', subjectId: id, ...alert });
 }
 

@@ -22,8 +22,31 @@ function toRow({ title, questions, opensAt, closesAt }) {
   return { title, questions: JSON.stringify(numbered), opensAt, closesAt };
 }
 
-/** Tells staff of each survey that has opened, once. */
+/** A survey that has closed, or been put off, stops asking for answers in badges and inboxes. */
+async function retractShutSurveys(tx) {
+  const shut = await tx.db
+    .updateTable('surveys')
+    .set({ announced: false })
+    .where('announced', '=', true)
+    .where((eb) => eb('opensAt', '>', tx.now).or('closesAt', '<=', tx.now))
+    .returning('id')
+    .execute();
+  for (const { id } of shut) await withdrawNotifications(tx, id);
+  if (shut.length > 0) tellOfCorrection(tx);
+}
+
+async function whoAnswered({ db }, id) {
+  const rows = await db
+    .selectFrom('surveyResponses')
+    .select('employeeId')
+    .where('surveyId', '=', id)
+    .execute();
+  return rows.map(({ employeeId }) => employeeId);
+}
+
+/** Tells staff of a survey each time that it opens, unless they have answered it. */
 export async function announceOpenSurveys(tx) {
+  await retractShutSurveys(tx);
   const opened = await tx.db
     .updateTable('surveys')
     .set({ announced: true })
@@ -38,6 +61,7 @@ export async function announceOpenSurveys(tx) {
       title: 'New survey',
       body: title,
       link: `/updates/surveys/${id}`,
+      exceptIds: await whoAnswered(tx, id),
     });
   }
 }

@@ -42,6 +42,26 @@ test('a survey takes answers only from its opening until its close, and is annou
   });
 });
 
+test('a survey that is put off or closes stops asking, and asks the rest when it opens again', async () => {
+  const { ana, ben, admin, clock, runJobs, answer, managed } = await startSurvey();
+  const [opensAt, closesAt] = ['2027-03-10T10:00:00Z', '2027-03-10T11:00:00Z'];
+  const alertCount = async (person) => (await person.get('/notifications')).items.length;
+  await answer(ana);
+
+  await admin.put(managed, { ...SURVEY, opensAt, closesAt });
+  expect(await alertCount(ben)).toBe(0);
+
+  clock.set(opensAt);
+  await runJobs();
+  expect([await alertCount(ana), await alertCount(ben)]).toEqual([0, 1]);
+
+  const live = await ben.listen();
+  clock.set(closesAt);
+  await runJobs();
+  expect((await live.drain()).map(({ type }) => type)).toContain('home.changed');
+  expect(await alertCount(ben)).toBe(0);
+});
+
 test('each person answers once, even with two taps at the same moment', async () => {
   const { ana, admin, answer, managed } = await startSurvey();
 
