@@ -1,5 +1,7 @@
 import { DAY, HOUR, after } from '@companion/rules/common/durations';
 import { forAll } from '../../infra/db/bulk.js';
+import { createContext } from '../../infra/context.js';
+import { createBatcher } from '../../infra/db/batcher.js';
 import { digest, newId, newSecret } from '../../infra/ids.js';
 import { audit } from '../audit/entries.js';
 import { ACCESS_CHANGED, findActor, requireByEmail } from '../people/accounts.js';
@@ -40,6 +42,16 @@ export function issueToken(context, email) {
   });
 }
 
+// A whole office opens the app in the same minute, and would otherwise queue for a commit each.
+function createUseRecorder(services) {
+  return createBatcher(services.database, (ids) =>
+    createContext(services).transact(async ({ db, now }) => {
+      await db.updateTable('sessions').set({ lastUsedAt: now }).where('id', 'in', ids).execute();
+      return ids;
+    }),
+  );
+}
+
 /** The caller behind a token's hash, or undefined when the token is dead. */
 export async function resumeSession(context, tokenHash) {
   const { db, now } = context;
@@ -53,14 +65,8 @@ export async function resumeSession(context, tokenHash) {
   if (!actor) return undefined;
 
   if (session.lastUsedAt < after(now, -USE_PRECISION)) {
-    await context
-      .transact((tx) =>
-        tx.db
-          .updateTable('sessions')
-          .set({ lastUsedAt: now })
-          .where('id', '=', session.id)
-          .execute(),
-      )
+    await context.services
+      .part(createUseRecorder)(session.id)
       // A full disk must not stop people from reading.
       .catch((error) => context.services.log.warn({ err: error }, 'could not record token use'));
   }
