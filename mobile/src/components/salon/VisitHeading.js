@@ -30,9 +30,12 @@ export function VisitHeading({ visit, isPast, above, trailing }) {
           </Text>
         ) : null}
         <Text variant="title">{titleOf(visit)}</Text>
-        <Text variant="detail" tone="quiet">
-          {`${dayName(date)}, ${timeRange(visit)}`}
-        </Text>
+        <View style={styles.when}>
+          <Text variant="detail" tone="quiet">{`${dayName(date)}, `}</Text>
+          <Text variant="detail" tone="quiet">
+            {timeRange(visit)}
+          </Text>
+        </View>
       </View>
       {trailing}
     </View>
@@ -42,5 +45,7 @@ export function VisitHeading({ visit, isPast, above, trailing }) {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   leaf: { minWidth: 48, alignItems: 'center', paddingVertical: 4, borderRadius: 8 },
+  // On a narrow phone the times move down whole, and do not break at their dash.
+  when: { flexDirection: 'row', flexWrap: 'wrap' },
   words: { flex: 1, minWidth: 0 },
 });

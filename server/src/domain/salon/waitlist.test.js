@@ -28,6 +28,22 @@ async function startWithLine() {
 const positionsOf = async (person) =>
   (await ownWeek(person)).places.map(({ position }) => position);
 
+test('a crowd that joins at once gets one position each, and nobody gets a fourth place', async () => {
+  const company = await startCompany();
+  const slots = [];
+  for (const day of [11, 12, 13, 14]) {
+    slots.push(await addSlot(company, at('15:00', day)));
+    await book(company.ben, slots.at(-1));
+  }
+  const crowd = await company.addCrowd(8);
+
+  const places = await Promise.all(crowd.map((person) => wait(person, slots[0])));
+  const answers = await Promise.all(slots.map((slot) => answerTo(wait(company.ana, slot))));
+
+  expect(places.map(({ position }) => position).sort()).toEqual([1, 2, 3, 4, 5, 6, 7, 8]);
+  expect(answers.sort()).toEqual(['409 too_many_places', 'accepted', 'accepted', 'accepted']);
+});
+
 test('a freed seat is booked for the first in line, and everyone behind moves up', async () => {
   const { ana, ben, cho, dee, eli, slot, booking, places } = await startWithLine();
   expect(places.map(({ position }) => position)).toEqual([1, 2, 3]);
