@@ -1,3 +1,4 @@
+import { millis } from '@companion/rules/common/durations';
 import { brokenEndRule, brokenRule, earliestEnd } from '@companion/rules/rooms/times';
 import { conflict } from '../../infra/refusal.js';
 import { alertAbout, announceBooking, idsOf, whereAndWhen } from './announce.js';
@@ -39,9 +40,11 @@ async function reschedule(tx, before, wanted, isMoved) {
   await alertWatchers(tx, before.roomId);
 
   const checkedInAt = isMoved ? null : before.checkedInAt;
+  // A meeting that began without a deadline does not gain one by being extended.
+  const isSpared = !before.releaseAt && millis(before.start) <= tx.now;
   return {
     checkedInAt,
-    releaseAt: releaseTimeOf(tx, room, { ...wanted, checkedInAt }),
+    releaseAt: isSpared ? null : releaseTimeOf(tx, room, { ...wanted, checkedInAt }),
     remindAt: wanted.start === before.start ? before.remindAt : reminderTimeOf(tx, wanted),
   };
 }

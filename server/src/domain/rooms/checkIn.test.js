@@ -110,3 +110,15 @@ test('everyone at a meeting is reminded once, ten minutes before its latest star
   expect((await alertsOf(ben)).slice(2)).toEqual([reminder]);
   expect(await alertsOf(cho)).toEqual([]);
 });
+
+test('extending a short meeting that has begun does not put it up for release', async () => {
+  const company = await startWithRooms();
+  const { ana, clock } = company;
+  const { id } = await book(ana, await addStrictRoom(company), '10:00–10:15');
+  clock.set(at('10:13'));
+
+  await ana.patch(`/room-bookings/${id}`, { end: at('10:45') });
+  await runJobsAt(company, '10:15');
+
+  expect(await ana.get(`/room-bookings/${id}`)).toMatchObject({ stage: 'running' });
+});

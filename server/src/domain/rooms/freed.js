@@ -38,3 +38,16 @@ export async function alertWatchers(tx, roomId) {
     });
   }
 }
+
+/** A slot also frees with no change to any booking, once its taken part lies in the past. */
+export async function alertWatchersOfRest(tx) {
+  const soonest = nextQuarter(tx.now);
+  const rooms = await tx.db
+    .selectFrom('roomWatches')
+    .select('roomId')
+    .distinct()
+    .where('start', '<', soonest)
+    .where('end', '>', soonest)
+    .execute();
+  for (const { roomId } of rooms) await alertWatchers(tx, roomId);
+}

@@ -4,7 +4,7 @@ import { isEmployee } from '../media/access.js';
 import { findCalendar } from '../office/office.js';
 import { callOff } from './callOff.js';
 import { roomCommand } from './command.js';
-import { dropWatches } from './freed.js';
+import { alertWatchersOfRest, dropWatches } from './freed.js';
 import { dropInvitee } from './invitations.js';
 import { attendedBy, heldBookings } from './records.js';
 import { sendReminders } from './reminders.js';
@@ -36,7 +36,11 @@ export const jobs = [
     name: 'rooms.releaseAndRemind',
     everyMs: 10 * SECOND,
     async run(context) {
-      if (await findCalendar(context)) await roomCommand(context, sendReminders);
+      if (!(await findCalendar(context))) return;
+      await roomCommand(context, async (tx) => {
+        await sendReminders(tx);
+        await alertWatchersOfRest(tx);
+      });
     },
   },
   {

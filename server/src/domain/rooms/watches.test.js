@@ -45,3 +45,16 @@ test('a free slot, or one that could never be booked, cannot be watched', async 
   await expect(watch(ben, roomA, '10:00–11:00')).rejects.toMatchObject({ code: 'slot_free' });
   await expect(watch(ben, roomA, '08:00–11:00')).rejects.toMatchObject({ code: 'in_the_past' });
 });
+
+test('a watcher hears when the meeting in the way runs its course', async () => {
+  const { ana, ben, roomA, clock, runJobs } = await startWithRooms();
+  await book(ana, roomA, '10:00–10:30');
+  await watch(ben, roomA, '10:00–11:00');
+
+  clock.set(at('10:10'));
+  await runJobs();
+  expect(await alertsOf(ben)).toEqual([]);
+  clock.set(at('10:16'));
+  await runJobs();
+  expect(await alertsOf(ben)).toEqual([expect.stringContaining('Room A, 10:30–11:00')]);
+});
