@@ -8,6 +8,8 @@ const WRITE_DELAY_MS = 250;
 // In characters, which take up to three bytes: even then the outbox has room in Android's 6 MB.
 const TOTAL_LIMIT = 1_500_000;
 export const ENTRY_LIMIT = 250_000;
+// Still under Android's 2 MB for one key.
+export const LARGE_ENTRY_LIMIT = 650_000;
 
 let prefix = null;
 // By name, least recently written first.
@@ -39,9 +41,9 @@ export function readCache(name) {
 }
 
 /** Keeps a value for offline reading, or with `undefined` drops it. The write follows shortly. */
-export function writeCache(name, value, { encrypted = false } = {}) {
+export function writeCache(name, value, { encrypted = false, limit = ENTRY_LIMIT } = {}) {
   if (!prefix || (encrypted && !vault)) return;
-  pending.set(name, { value, encrypted });
+  pending.set(name, { value, encrypted, limit });
   timer ??= setTimeout(flushCache, WRITE_DELAY_MS);
 }
 
@@ -66,9 +68,9 @@ export function flushCache() {
   timer = undefined;
   const folder = prefix;
 
-  for (const [name, { value, encrypted }] of pending) {
+  for (const [name, { value, encrypted, limit }] of pending) {
     const text = JSON.stringify(value);
-    const fits = text !== undefined && text.length <= ENTRY_LIMIT;
+    const fits = text !== undefined && text.length <= limit;
     texts.delete(name);
     if (fits) texts.set(name, text);
     for (const dropped of fits ? makeRoom() : [name])

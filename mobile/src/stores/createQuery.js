@@ -2,7 +2,7 @@ import { MINUTE } from '@companion/rules/common/durations';
 import { create } from 'zustand';
 import { onLive, useConnection } from '../live/connection';
 import { whileSignedIn } from './account';
-import { ENTRY_LIMIT, readCache, writeCache } from './cache';
+import { ENTRY_LIMIT, LARGE_ENTRY_LIMIT, readCache, writeCache } from './cache';
 
 const FRESH_FOR = MINUTE;
 const REMEMBERED_PARAMS = 20;
@@ -10,6 +10,17 @@ const SOCKET_WAIT_MS = 1500;
 
 export function keyOf(params) {
   return JSON.stringify(params ?? {});
+}
+
+const forgetters = [];
+
+/** Drops what no screen is showing, so that a page that crashed on its data fetches it anew. */
+export function forgetIdleEntries() {
+  for (const forget of forgetters) forget();
+}
+
+function isIdle({ watchers, loading }) {
+  return watchers === 0 && !loading;
 }
 
 async function fetchPages(fetch, params, pageCount) {
@@ -31,6 +42,7 @@ function withPage(data, { items, nextCursor }) {
  * - `refetchOn`: by event type, `true` or `(event, params) => boolean`.
  * - `patchOn`: by event type, `(data, event, params) => data`.
  * - `keep`: `disk`, `encrypted`, or `memory` for what must never be written to the phone.
+ * - `isLarge`: only the entry watched last is cached, and it gets more room.
  * - `pauseMs`: the least time between two refetches, which turns a burst of events into few.
  */
 export function createQuery({
@@ -39,6 +51,7 @@ export function createQuery({
   refetchOn = {},
   patchOn = {},
   keep = 'disk',
+  isLarge = false,
   pauseMs = 200,
 }) {
   const useEntries = create(() => ({}));
@@ -47,20 +60,27 @@ export function createQuery({
   const entryOf = (key) => useEntries.getState()[key];
 
   function saveToCache() {
-    let room = ENTRY_LIMIT;
+    const limit = isLarge ? LARGE_ENTRY_LIMIT : ENTRY_LIMIT;
+    let room = limit;
     const newestFirst = [...trackers.keys()].reverse().map((key) => [key, entryOf(key)?.data]);
-    const kept = newestFirst.filter((entry) => {
+    const kept = newestFirst.slice(0, isLarge ? 1 : undefined).filter((entry) => {
       const size = JSON.stringify(entry).length + 1;
       if (entry[1] === undefined || size >= room) return false;
       room -= size;
       return true;
     });
-    writeCache(name, kept.reverse(), { encrypted: keep === 'encrypted' });
+    writeCache(name, kept.reverse(), { encrypted: keep === 'encrypted', limit });
   }
 
   function update(key, change) {
     useEntries.setState({ [key]: { ...entryOf(key), ...change } });
     if ('data' in change && keep !== 'memory') saveToCache();
+  }
+
+  function forget({ key, timer }) {
+    clearTimeout(timer);
+    trackers.delete(key);
+    useEntries.setState(({ [key]: _dropped, ...rest }) => rest, true);
   }
 
   function track(key) {
@@ -74,11 +94,8 @@ export function createQuery({
     trackers.delete(key);
     trackers.set(key, tracker);
 
-    const oldest = [...trackers.values()].find((other) => other.watchers === 0 && !other.loading);
-    if (trackers.size > REMEMBERED_PARAMS && oldest !== tracker) {
-      trackers.delete(oldest.key);
-      useEntries.setState(({ [oldest.key]: _dropped, ...rest }) => rest, true);
-    }
+    const oldest = [...trackers.values()].find(isIdle);
+    if (trackers.size > REMEMBERED_PARAMS && oldest && oldest !== tracker) forget(oldest);
     return tracker;
   }
 
@@ -161,6 +178,7 @@ export function createQuery({
     }));
   }
 
+  forgetters.push(() => [...trackers.values()].filter(isIdle).forEach(forget));
   onLive('resync', () => invalidate());
   for (const [type, concerns] of Object.entries(refetchOn)) {
     onLive(type, (event) => invalidate((params) => concerns === true || concerns(event, params)));

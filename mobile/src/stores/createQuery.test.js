@@ -112,3 +112,14 @@ test('a record that the server now refuses leaves the screen; a lost connection 
   await app.employeeQuery.refetch(ben);
   expect(app.employeeQuery.get(ben)).toMatchObject({ data: undefined, error: { status: 404 } });
 });
+
+test('more entries than are remembered can be watched at once, and twice', async () => {
+  const company = await startCompany();
+  const app = await openApp(company, company.ana, { modules });
+  const query = app.createQuery({ name: 'echo', fetch: async (params) => params });
+
+  for (let id = 0; id < 25; id += 1) query.watch({ id });
+  query.watch({ id: 0 });
+
+  await expect.poll(() => query.get({ id: 0 }).data).toEqual({ id: 0 });
+});

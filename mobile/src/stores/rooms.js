@@ -38,6 +38,7 @@ export const roomsQuery = createQuery({
 /** Takes `{ date }`, so that yesterday's bookings are never shown as today's. */
 export const timelineQuery = createQuery({
   name: 'roomTimeline',
+  isLarge: true,
   async fetch(params) {
     const timeline = await fetchTimeline(params);
     return { ...timeline, bookings: timeline.bookings.map(pack) };

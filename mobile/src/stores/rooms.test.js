@@ -33,3 +33,19 @@ test('the timeline follows other people’s bookings from events alone, and catc
   app.setOnline(true);
   await expect.poll(taken).toMatchObject([[], [], [span('10:00–11:00')]]);
 });
+
+test('a day on which 200 rooms are full is still there offline', async () => {
+  const company = await startWithRooms();
+  const { ana, ben, roomA } = company;
+  await book(ben, roomA, '10:00–11:00');
+  const app = await openApp(company, ana, { modules: ['stores/rooms'] });
+  await app.timelineQuery.refetch(today);
+  app.timelineQuery.patch((day) => ({ ...day, bookings: Array(200 * 16).fill(day.bookings[0]) }));
+  await app.flushCache();
+  app.kill();
+
+  const options = { modules: ['stores/rooms'], disk: app.disk, online: false };
+  const reopened = await openApp(company, ana, options);
+
+  expect(reopened.timelineQuery.get(today).data.bookings).toHaveLength(3200);
+});

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
-import { useContext, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOffice } from '../../hooks/useOffice';
-import { OnScreenContext } from '../../hooks/useQuery';
 import { confirmDiscard, showToast } from '../../stores/overlays';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -64,8 +63,6 @@ export function BookingSheet({ draft, booking, day, firstList = null, onClose })
     if (!state.hasTyping || (await confirmDiscard())) onClose();
   }
 
-  // While one messages the holder, the sheet waits out of sight.
-  if (!useContext(OnScreenContext)) return null;
   if (list) {
     const back = () => setList(null);
     const done = list === 'people' && <Button label={t('actions.done')} onPress={back} />;

@@ -117,5 +117,5 @@ const styles = StyleSheet.create({
   },
   tight: { lineHeight: 17 },
   star: { marginLeft: 4 },
-  nowLine: { position: 'absolute', top: 0, bottom: 0, width: 2, pointerEvents: 'none' },
+  nowLine: { position: 'absolute', zIndex: 3, top: 0, bottom: 0, width: 2, pointerEvents: 'none' },
 });

@@ -8,7 +8,7 @@ import { useMe } from '../../stores/account';
 import { useColors } from '../../theme/useColors';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
-import { ROW_HEIGHT, boxOf, leftOf } from './timelineScale';
+import { ROW_HEIGHT, boxOf, leftOf, targetOf } from './timelineScale';
 import { takenInWords } from './words';
 
 const LEAST_LABEL_WIDTH = 40;
@@ -60,7 +60,7 @@ function Track({ room, day, onPick }) {
             key={slot.start}
             label={`${room.name}, ${calendar.timeOf(slot.start)}, ${takenInWords(slot.taken, me)}`}
             onPress={() => onPick(room, slot)}
-            style={[styles.cell, boxOf(slot, today)]}
+            style={[styles.cell, targetOf(slot, today)]}
           >
             {slot.taken ? null : (
               <View style={[styles.bar, styles.free, { backgroundColor: colors.successTint }]}>

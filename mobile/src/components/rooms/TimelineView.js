@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useScreenReader } from '../../device/useScreenReader';
+import { readCache, writeCache } from '../../stores/cache';
 import { Hint } from '../ui/Hint';
 import { IconButton } from '../ui/IconButton';
 import { OfficeTimeNote } from '../ui/OfficeTimeNote';
@@ -12,11 +14,25 @@ import { useSlotPicker } from './useSlotPicker';
 
 // Beyond this the grid's fixed rows would clip their text.
 const LARGEST_GRID_TEXT = 1.25;
+const LIST_CHOICE = 'roomsAsList';
+
+/** The person's last choice, and until there is one, the list for whoever the grid serves badly. */
+function useListView() {
+  const [choice, setChoice] = useState(() => readCache(LIST_CHOICE));
+  const hasScreenReader = useScreenReader();
+  const hasLargeText = useWindowDimensions().fontScale > LARGEST_GRID_TEXT;
+
+  function choose(isList) {
+    setChoice(isList);
+    writeCache(LIST_CHOICE, isList);
+  }
+  return [choice ?? (hasScreenReader || hasLargeText), choose];
+}
 
 export function TimelineView({ query, rooms, filters, onDraft }) {
   const { t } = useTranslation();
   const day = query.data;
-  const [isList, setIsList] = useState(useWindowDimensions().fontScale > LARGEST_GRID_TEXT);
+  const [isList, setIsList] = useListView();
   const onPick = useSlotPicker(day, onDraft);
 
   function body() {

@@ -8,6 +8,10 @@ import { bookRoom, changeBooking } from '../../api/rooms';
 import { useServerForm } from '../../hooks/useServerForm';
 import { timelineQuery } from '../../stores/rooms';
 
+function idsOf(people) {
+  return people.map(({ id }) => id);
+}
+
 function slotOf({ roomId, start, length }) {
   return { roomId, ...spanFrom(start, length) };
 }
@@ -20,12 +24,14 @@ export function useBookingForm({ draft: { people = 1, ...draft }, booking, day, 
   const { t } = useTranslation();
   const [sent, setSent] = useState({});
   const initial = { ...draft, title: booking?.title ?? '', invitees: booking?.invitees ?? [] };
+  const [firstIds] = useState(idsOf(initial.invitees));
 
   async function send({ title, invitees, ...times }, options) {
     const body = {
       ...slotOf(times),
       title: title || t('rooms.plainTitle'),
-      inviteeIds: invitees.map(({ id }) => id),
+      // An untouched list is left out, or it would invite again someone who has just declined.
+      inviteeIds: idsOf(invitees).join() === firstIds.join() ? undefined : idsOf(invitees),
     };
     setSent({ slot: slotOf(times) });
     try {
@@ -66,7 +72,7 @@ export function useBookingForm({ draft: { people = 1, ...draft }, booking, day, 
     people: Math.max(people, values.invitees.length + 1),
     problem: room ? broken?.message : t('rooms.roomGone'),
     refusal: isSlotSent || !sent.slot ? form.refusal : null,
-    hasTyping: values.title !== initial.title || values.invitees.length !== initial.invitees.length,
+    hasTyping: values.title !== initial.title || idsOf(values.invitees).join() !== firstIds.join(),
     change(changes) {
       for (const [name, value] of Object.entries(changes)) form.setValue(name, value);
       form.clearErrors('start');
