@@ -23,7 +23,8 @@ export const vault = {
   },
   async open(sealed) {
     const bytes = await aesDecryptAsync(
-      AESSealedData.fromCombined(sealed),
+      // Android takes only bytes here, though the library's types also allow base64.
+      AESSealedData.fromCombined(Uint8Array.from(atob(sealed), (char) => char.charCodeAt(0))),
       await (currentKey ??= loadKey()),
     );
     return new TextDecoder().decode(bytes);
