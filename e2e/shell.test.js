@@ -1,5 +1,5 @@
 import { notify } from '../server/src/domain/notifications/notify.js';
-import { DESKTOP } from './support/browser.js';
+import { DESKTOP, openDevice } from './support/browser.js';
 import { button, expect, shown, signInAs, test } from './support/fixtures.js';
 
 const heading = (page, name) => page.getByRole('heading', { name, level: 1 });
@@ -167,4 +167,43 @@ test('going back from any tab leads to Home', async ({ start, open }) => {
   await page.goBack();
 
   await expect(heading(page, 'Home')).toBeVisible();
+});
+
+test('a link opened while signed out is followed after sign-in', async ({ start, open }) => {
+  const page = await open(await start({ demo: true }), null, 'rooms?tab=timeline');
+
+  await signInAs(page, 'Maya Lindqvist');
+
+  await expect(page.getByRole('tab', { name: 'Timeline', selected: true })).toBeVisible();
+  await button(page, 'Home').click();
+  await expect(shown(page, 'Good morning, Maya')).toBeVisible();
+});
+
+test('a page that throws leaves the menu, and recovers on Retry', async ({ start, browser }) => {
+  const company = await start();
+  // Not through `open`, which would fail the test on the error that React logs.
+  const device = await openDevice(browser, company, company.ana);
+  const page = await device.newPage();
+  await page.route('**/room-timeline?*', (route) => route.fulfill({ json: { bookings: [] } }));
+  await page.goto('./rooms');
+  await expect(page.getByRole('alert')).toContainText('This screen stopped working');
+  await expect(button(page, 'Home')).toBeVisible();
+
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+
+  await expect(shown(page, /No rooms/)).toBeVisible();
+  await device.close();
+});
+
+test('a page shows the right time as soon as the phone wakes', async ({ start, open }) => {
+  const company = await start({ now: '2027-03-10T08:00:00Z' });
+  const page = await open(company, company.ana);
+  await expect(shown(page, 'Good morning, Ana')).toBeVisible();
+
+  company.clock.set('2027-03-10T18:00:00Z');
+  await page.clock.setSystemTime(Date.now() + 10 * 60 * 60 * 1000);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+  await expect(shown(page, 'Good evening, Ana')).toBeVisible();
 });

@@ -18,13 +18,21 @@ async function dropOldFiles() {
   await self.clients.claim();
 }
 
+/** A proxy answers 502 while the server behind it restarts. */
+async function openPage(request) {
+  const answer = await fetch(request).catch(() => Response.error());
+  const isUp = answer.type !== 'error' && answer.status < 500;
+  return isUp ? answer : ((await caches.match(page)) ?? answer);
+}
+
 self.addEventListener('install', (event) => event.waitUntil(keepFiles()));
 self.addEventListener('activate', (event) => event.waitUntil(dropOldFiles()));
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   if (request.mode === 'navigate') {
-    event.respondWith(fetch(request).catch(() => caches.match(page)));
-  } else if (urls.includes(request.url)) {
+    event.respondWith(openPage(request));
+  } else if (request.url.startsWith(self.registration.scope)) {
+    // Not only this build's files: a worker that waits its turn has stored its page and its files.
     event.respondWith(caches.match(request.url).then((kept) => kept ?? fetch(request)));
   }
 });

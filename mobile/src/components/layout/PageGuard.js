@@ -5,6 +5,7 @@ import { destinationOf, mayOpen, startPathFor } from '../../navigation/destinati
 import { switchTo } from '../../navigation/moves';
 import { useMe } from '../../stores/account';
 import { Card } from '../ui/Card';
+import { CrashBoundary } from '../ui/CrashBoundary';
 import { Hint } from '../ui/Hint';
 import { PageContext } from './PageContext';
 import { Screen } from './Screen';
@@ -44,7 +45,9 @@ export function PageGuard({ path, children }) {
   return (
     <PageContext value={path}>
       <OnScreenContext value={useIsFocused()}>
-        <Guarded path={path}>{children}</Guarded>
+        <CrashBoundary frame={(apology) => <Screen scroll>{apology}</Screen>}>
+          <Guarded path={path}>{children}</Guarded>
+        </CrashBoundary>
       </OnScreenContext>
     </PageContext>
   );

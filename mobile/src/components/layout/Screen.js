@@ -1,9 +1,10 @@
 import { useContext } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isTopLevel } from '../../navigation/destinations';
 import { useColors } from '../../theme/useColors';
+import { FieldScrollView } from '../ui/FieldScrollView';
 import { Header } from './Header';
 import { PageContext } from './PageContext';
 
@@ -34,12 +35,9 @@ export function Screen({ scroll, footer, background = 'page', fullWidth, childre
       <Header {...header} />
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.padded, column]}
-          >
+          <FieldScrollView contentContainerStyle={[styles.padded, column]}>
             {children}
-          </ScrollView>
+          </FieldScrollView>
         ) : (
           <View style={[styles.fill, column]}>{children}</View>
         )}

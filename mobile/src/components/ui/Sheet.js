@@ -1,26 +1,31 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEscapeKey } from '../../device/useEscapeKey';
+import { OnScreenContext } from '../../hooks/useQuery';
 import { useColors } from '../../theme/useColors';
 import { useIsWide } from '../../theme/useIsWide';
+import { CrashBoundary } from './CrashBoundary';
+import { FieldScrollView } from './FieldScrollView';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-/**
- * A panel over the screen, open for as long as it is rendered. Its content scrolls and is padded,
- * unless `flush` (for rows) or `tall` (for a list that scrolls by itself). It is drawn outside the
- * navigator, so use `router` in it and no navigation hooks.
- */
-export function Sheet({ title, onClose, flush, tall, footer, children }) {
+function Panel({ title, onClose, flush, tall, footer, children }) {
   const { t } = useTranslation();
   const colors = useColors();
   const isWide = useIsWide();
   const height = useWindowDimensions().height * 0.88;
   const { bottom } = useSafeAreaInsets();
   useEscapeKey(onClose);
+  // KeyboardAvoidingView works from its own position, which here its padding would keep moving.
+  const keyboardShift = useReanimatedKeyboardAnimation().height;
+  const aboveKeyboard = useAnimatedStyle(() => ({
+    paddingBottom: Math.max(0, -keyboardShift.value - bottom),
+  }));
 
   const panel = {
     backgroundColor: colors.card,
@@ -36,7 +41,7 @@ export function Sheet({ title, onClose, flush, tall, footer, children }) {
         style={!isWide && styles.atFoot}
         contentContainerStyle={styles.frame}
       >
-        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.shrinking}>
+        <Animated.View style={[styles.shrinking, aboveKeyboard]}>
           <View
             role="dialog"
             aria-modal
@@ -55,22 +60,31 @@ export function Sheet({ title, onClose, flush, tall, footer, children }) {
               </Text>
               <IconButton icon="close" tone="quiet" label={t('actions.close')} onPress={onClose} />
             </View>
-            {tall ? (
-              children
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={flush ? styles.flush : styles.padded}
-              >
-                {children}
-              </ScrollView>
-            )}
-            {footer ? <View style={styles.padded}>{footer}</View> : null}
+            <CrashBoundary>
+              {tall ? (
+                children
+              ) : (
+                <FieldScrollView contentContainerStyle={flush ? styles.flush : styles.padded}>
+                  {children}
+                </FieldScrollView>
+              )}
+              {footer ? <View style={styles.padded}>{footer}</View> : null}
+            </CrashBoundary>
           </View>
-        </KeyboardAvoidingView>
+        </Animated.View>
       </Modal>
     </Portal>
   );
+}
+
+/**
+ * A panel over the screen, open for as long as it is rendered, and out of sight while another page
+ * covers its own. It takes `title`, `onClose` and `footer`. Its content scrolls and is padded,
+ * unless `flush` (for rows) or `tall` (for a list that scrolls by itself). It is drawn outside the
+ * navigator, so use `router` in it and no navigation hooks.
+ */
+export function Sheet(props) {
+  return useContext(OnScreenContext) ? <Panel {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -6,11 +6,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { restoreSession } from '../../auth/session';
 import { Overlays } from '../../components/layout/Overlays';
+import { keepLinksUntilSignIn } from '../../navigation/waitingLink';
 import { useAccount } from '../../stores/account';
 import { Themed } from '../../theme/Themed';
 import { FONT_FILES } from '../../theme/type';
 
 SplashScreen.preventAutoHideAsync();
+keepLinksUntilSignIn();
 
 export function RootLayout() {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
