@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { samplePath } from '../server/test/media.js';
+import { say, startDirect, writeHistory } from '../server/test/chat.js';
+import { samplePath, upload } from '../server/test/media.js';
 import { DESKTOP } from './support/browser.js';
+import { bubble, menuItem, quoteIn } from './support/conversation.js';
 import { chooseFiles, storedCount } from './support/files.js';
 import { button, expect, shown, test } from './support/fixtures.js';
 
@@ -124,6 +126,37 @@ test('a voice note is recorded, sent as MP3 and played; one slid away is not sen
   expect(notes).toMatchObject([{ type: 'audio/mpeg' }, { type: 'audio/mpeg' }]);
   expect(notes[0].durationSec).toBeGreaterThanOrEqual(3);
   expect(Math.max(...notes[0].waveform)).toBe(100);
+});
+
+test('a voice note keeps its place, and its deletion ends a reply, though it is far out of sight', async ({
+  start,
+  open,
+}) => {
+  const company = await start();
+  const { ana, ben } = company;
+  const chat = await startDirect(ana, ben);
+  const { mediaKey } = await upload(ben, 'voice');
+  const note = await say(ben, chat, null, { kind: 'voice', mediaKey });
+  await writeHistory(company, chat, 150, (number) => ({ sender: ana, text: `Note ${number}` }));
+  await say(ana, chat, 'Heard it', { replyToId: note.id });
+  const page = await open(company, ana, `chats/${chat.id}?seq=1`);
+  const toLatest = button(page, /^Jump to latest/);
+  const position = page.getByRole('slider', { name: 'Position' });
+
+  await page.route('**/auth/media-cookie', () => {});
+  await button(page, 'Play voice note').click();
+  await toLatest.click();
+  await expect(position).toBeHidden();
+  await quoteIn(bubble(page, 'Heard it')).click();
+  await expect(button(page, 'Pause voice note')).toBeVisible();
+
+  await button(page, 'Pause voice note').click({ button: 'right' });
+  await menuItem(page, 'Reply').click();
+  await toLatest.click();
+  await expect(bubble(page, 'Heard it')).toBeInViewport();
+  await expect(button(page, 'Cancel reply')).toBeVisible();
+  await ben.delete(`/messages/${note.id}`);
+  await expect(button(page, 'Cancel reply')).toBeHidden();
 });
 
 test('an upload holds up no text, can be cancelled, and survives a restart', async ({

@@ -20,6 +20,10 @@ export function stopVoice() {
   useVoicePlayback.setState(SILENT);
 }
 
+export function stopVoiceOf(messageId) {
+  if (useVoicePlayback.getState().id === messageId) stopVoice();
+}
+
 function fail() {
   stopVoice();
   showToast(t('media.errors.voicePlayback'));
@@ -35,7 +39,7 @@ function follow({ error, didJustFinish, currentTime, playing, isBuffering }) {
     });
 }
 
-/** `id` tells one bubble from another, since forwarded copies share a file. */
+/** `id` is the message's, since forwarded copies share a file. */
 async function playVoice(id, file, position = 0) {
   stopVoice();
   const opening = openings;

@@ -108,6 +108,7 @@ export function Bubble({ ref, message, delivery, startsRun, endsRun, showsSender
           ]}
         >
           <Attachment
+            messageId={message.id ?? message.clientId}
             media={message.media}
             file={message.file}
             upload={uploadOf(message)}

@@ -1,10 +1,10 @@
-import { useEffect, useId } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   cycleVoiceRate,
   seekVoice,
-  stopVoice,
+  stopVoiceOf,
   toggleVoice,
   useVoicePlayback,
 } from '../../stores/voicePlayback';
@@ -38,17 +38,12 @@ function SpeedButton() {
   );
 }
 
-export function VoiceNote({ file, upload, quietTone, onLongPress }) {
+export function VoiceNote({ messageId: id, file, upload, quietTone, onLongPress }) {
   const { t } = useTranslation();
-  // With the file in it, because a list may reuse this row for another note.
-  const id = `${useId()}${file.mediaKey ?? file.uri}`;
   const playback = useVoicePlayback((state) => (state.id === id ? state : null));
-  useEffect(
-    () => () => {
-      if (useVoicePlayback.getState().id === id) stopVoice();
-    },
-    [id],
-  );
+  // A sent note plays on when it is scrolled away. An unsent one's file goes with its bubble.
+  const isSent = Boolean(file.mediaKey);
+  useEffect(() => (isSent ? undefined : () => stopVoiceOf(id)), [id, isSent]);
 
   const action = upload
     ? { icon: 'close', label: t('media.upload.cancel'), onPress: upload.onCancel }

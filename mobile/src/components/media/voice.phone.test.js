@@ -120,7 +120,9 @@ test('a denied microphone is explained, with a way to settings', async () => {
 
 test('a note plays with the token, seeks, changes speed, and gives way to the next', async () => {
   setBearerToken('token');
-  const note = (mediaKey) => <Attachment media={{ kind: 'voice', mediaKey, durationSec: 60 }} />;
+  const note = (mediaKey) => (
+    <Attachment messageId={mediaKey} media={{ kind: 'voice', mediaKey, durationSec: 60 }} />
+  );
   render(
     <>
       {note('one')}

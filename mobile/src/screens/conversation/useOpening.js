@@ -4,9 +4,11 @@ import { createActions } from '../../components/conversation/actions';
 import { createTimeline } from '../../components/conversation/timeline';
 import { createViewState, followChanges } from '../../components/conversation/viewState';
 import { getDraft } from '../../stores/chat/drafts';
+import { messageEvents } from '../../stores/chat/sync';
 import { getThread } from '../../stores/chat/threadStore';
 import { openThread, prefetchThreads, useThread } from '../../stores/chat/threads';
 import { holds } from '../../stores/chat/window';
+import { stopVoice, stopVoiceOf } from '../../stores/voicePlayback';
 
 function createParts(conversationId) {
   const view = createViewState(getDraft(conversationId)?.replyTo);
@@ -43,6 +45,18 @@ export function useOpening(conversation, seq) {
   }, [id, isFarBack]);
 
   useLayoutEffect(() => followChanges(parts.view, thread.messages), [parts, thread.messages]);
+
+  // What is being replied to, selected or played may lie outside the messages on show.
+  useEffect(
+    () =>
+      messageEvents.on('message', (message) => {
+        if (message.conversationId !== id) return;
+        followChanges(parts.view, [message]);
+        if (message.deletedAt) stopVoiceOf(message.id);
+      }),
+    [id, parts],
+  );
+  useEffect(() => stopVoice, []);
 
   return { parts, thread, placement };
 }
