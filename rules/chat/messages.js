@@ -40,3 +40,9 @@ export function isMuted({ mutedUntil }, now) {
 export function linkTo({ conversationId, seq }) {
   return `/chats/${conversationId}${seq ? `?seq=${seq}` : ''}`;
 }
+
+/** What `linkTo` was given. */
+export function placeIn(link) {
+  const [, conversationId, seq] = /^\/chats\/([^?]+)(?:\?seq=(\d+))?$/.exec(link) ?? [];
+  return { conversationId, ...(seq && { seq: Number(seq) }) };
+}

@@ -44,8 +44,13 @@ export function fetchHistory(id, params) {
   return http.get(`/conversations/${id}/messages`, { params });
 }
 
-export function fetchChanges(id, since) {
-  return http.get(`/conversations/${id}/changes`, { params: { since, limit: 200 } });
+/** Every change after `since`, however many pages that takes. */
+export async function fetchChanges(id, { since, only }) {
+  const params = { since, only, limit: 200 };
+  const page = await http.get(`/conversations/${id}/changes`, { params });
+  if (!page.hasMore) return page;
+  const rest = await fetchChanges(id, { since: page.changeCount, only });
+  return { ...rest, items: [...page.items, ...rest.items] };
 }
 
 export function fetchPins({ id }) {

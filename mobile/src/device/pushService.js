@@ -13,5 +13,8 @@ export function createLocalPushService(saveToken) {
       console.debug(`Notification from ${notification.module}`);
       received.emit('notification', notification);
     },
+    /** Takes back those on show for which `matches(notification)` holds. */
+    withdraw: (matches) => received.emit('withdrawal', matches),
+    onWithdraw: (handler) => received.on('withdrawal', handler),
   };
 }

@@ -40,6 +40,14 @@ export function readCache(name) {
   }
 }
 
+/** The entries whose names start with `folder`, as `[rest of the name, value]`. */
+export function readCacheUnder(folder) {
+  return [...new Set([...texts.keys(), ...pending.keys()])]
+    .filter((name) => name.startsWith(folder))
+    .map((name) => [name.slice(folder.length), readCache(name)])
+    .filter(([, value]) => value !== undefined);
+}
+
 /** Keeps a value for offline reading, or with `undefined` drops it. The write follows shortly. */
 export function writeCache(name, value, { encrypted = false, limit = ENTRY_LIMIT } = {}) {
   if (!prefix || (encrypted && !vault)) return;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useHeldWhileCovered } from '../../hooks/useHeldWhileCovered';
 import { useConnection } from '../../live/connection';
+import { idsToPrefetch } from '../../stores/chat/prefetch';
 import { isUnread } from '../../stores/chat/summary';
 import { prefetchThreads } from '../../stores/chat/threads';
 import { useColors } from '../../theme/useColors';
@@ -20,8 +21,6 @@ import { SearchResults } from './SearchResults';
 import { StrandedMessage } from './StrandedMessage';
 import { useListedConversations } from './useListedConversations';
 
-const PREFETCHED = 8;
-
 const FILTERS = {
   all: () => true,
   unread: isUnread,
@@ -35,8 +34,7 @@ function startOne() {
 
 function usePrefetch(conversations) {
   const isOnline = useConnection(({ status }) => status === 'online');
-  const ids = conversations.slice(0, PREFETCHED).map(({ id }) => id);
-  const key = ids.sort().join();
+  const key = idsToPrefetch(conversations).sort().join();
   useEffect(() => {
     if (isOnline && key) prefetchThreads(key.split(','));
   }, [key, isOnline]);
@@ -69,7 +67,7 @@ export function ConversationsPane({ selectedId }) {
   const current = all.filter((conversation) => !conversation.archived);
   const inMenu = all.find(({ id }) => id === menuId);
   const isSearching = text.trim() !== '';
-  usePrefetch(current);
+  usePrefetch(all);
 
   const isBeside = Boolean(selectedId);
   const open = useCallback(

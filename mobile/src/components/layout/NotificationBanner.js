@@ -33,6 +33,17 @@ export function NotificationBanner() {
     [],
   );
   useEffect(() => {
+    const stop = pushService.onWithdraw((matches) => {
+      setShown((current) => (current && matches(current) ? null : current));
+      systemAlerts?.withdraw(matches);
+    });
+    return () => {
+      stop();
+      // Signing out leaves no one's words on the desktop.
+      systemAlerts?.withdraw(() => true);
+    };
+  }, []);
+  useEffect(() => {
     const timer = setTimeout(() => setShown(null), SHOWN_FOR_MS);
     return () => clearTimeout(timer);
   }, [shown]);

@@ -2,6 +2,8 @@
 import './banners';
 import './drafts';
 import './outbox';
+import './prefetch';
+import './queries';
 import './seenMedia';
 import { serverNow } from '../account';
 import { useConversations } from './conversations';

@@ -86,3 +86,20 @@ test('a deleted message leaves the cached inbox, search results and pins', async
   await expect.poll(lengths).toEqual([0, 0, 0]);
   expect(await app.stored()).not.toContain('zebra');
 });
+
+test('a banner is taken back when its message is deleted, or read on another device', async () => {
+  const { ana, ben, app, group, mention } = await setUp();
+  app.pushService.onWithdraw((matches) => {
+    app.banners.splice(0, Infinity, ...app.banners.filter((banner) => !matches(banner)));
+  });
+  const onShow = () => app.banners.map(({ body }) => body);
+  const read = [await say(ben, group, 'Read'), await mention('read')];
+  const deleted = [await say(ben, group, 'Deleted'), await mention('deleted')];
+  await say(ben, group, 'Kept');
+  await expect.poll(onShow).toHaveLength(5);
+
+  await ana.put(`/conversations/${group.id}/read-marker`, { seq: read.at(-1).seq });
+  for (const { id } of deleted) await ben.delete(`/messages/${id}`);
+
+  await expect.poll(onShow).toEqual(['Ben Okoro: Kept']);
+});

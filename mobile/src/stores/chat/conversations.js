@@ -17,7 +17,10 @@ const NOTHING = { byId: new Map(), isLoaded: false, error: undefined, errorsById
 
 export const useConversations = create(() => NOTHING);
 
-/** Emits `fetched`, and `lost` with the id of a chat whose history the caller no longer has. */
+/**
+ * Emits `fetched` with `{ isWholeList }`, and `lost` with the id of a chat whose history the caller
+ * no longer has.
+ */
 export const conversationEvents = createEmitter();
 
 // The open account's `{ wanted, running, heard }`. One fetch at a time, so none overtakes another.
@@ -84,7 +87,7 @@ function accept(target, items, before, { heard, wanted }) {
 
   store(byId, target === EVERY && { isLoaded: true, error: undefined });
   for (const id of lost) conversationEvents.emit('lost', id);
-  conversationEvents.emit('fetched');
+  conversationEvents.emit('fetched', { isWholeList: target === EVERY });
 }
 
 async function fetchNext(mine) {

@@ -1,37 +1,43 @@
 import { create } from 'zustand';
 import { whileSignedIn } from '../account';
-import { readCache, writeCache } from '../cache';
+import { readCacheUnder, writeCache } from '../cache';
 import { conversationEvents } from './conversations';
 import { messageEvents } from './sync';
+import { keepsTraces } from './traces';
 
-const CACHE_NAME = 'chat/drafts';
+// One key a draft, so that two browser tabs do not overwrite each other's.
+const FOLDER = 'chat/draft/';
 
 /** Drafts by conversation id. */
 export const useDrafts = create(() => ({}));
-
-function store(drafts) {
-  useDrafts.setState(drafts, true);
-  writeCache(CACHE_NAME, drafts);
-}
 
 export function getDraft(conversationId) {
   return useDrafts.getState()[conversationId];
 }
 
-export function saveDraft(conversationId, draft) {
-  const { [conversationId]: old, ...others } = useDrafts.getState();
-  if (draft?.text?.trim() || draft?.replyTo) store({ ...others, [conversationId]: draft });
-  else if (old) store(others);
+function dropDraft(conversationId) {
+  useDrafts.setState(({ [conversationId]: _dropped, ...others }) => others, true);
+  writeCache(FOLDER + conversationId, undefined);
 }
 
+export function saveDraft(conversationId, draft) {
+  if (draft.text?.trim() || draft.replyTo) {
+    useDrafts.setState({ [conversationId]: draft });
+    writeCache(FOLDER + conversationId, draft);
+  } else if (getDraft(conversationId)) {
+    dropDraft(conversationId);
+  }
+}
+
+keepsTraces(() => Object.values(useDrafts.getState()).flatMap(({ replyTo }) => replyTo ?? []));
 messageEvents.on('message', (message) => {
   const draft = getDraft(message.conversationId);
   if (draft?.replyTo?.id !== message.id) return;
   saveDraft(message.conversationId, { ...draft, replyTo: message.deletedAt ? null : message });
 });
-conversationEvents.on('lost', (id) => saveDraft(id, null));
+conversationEvents.on('lost', dropDraft);
 whileSignedIn(() => {
   // Written again, so that drafts are the last thing that a full cache lets go.
-  store(readCache(CACHE_NAME) ?? {});
+  for (const [id, draft] of readCacheUnder(FOLDER)) saveDraft(id, draft);
   return () => useDrafts.setState({}, true);
 });

@@ -1,10 +1,11 @@
 import { quoteOf } from '@companion/rules/chat/messages';
 import { useShallow } from 'zustand/react/shallow';
 import { newId } from '../../device/ids';
+import { onForegroundChange } from '../../device/lifecycle';
 import { queuedFiles } from '../../device/queuedFiles';
 import { onLive } from '../../live/connection';
 import { reportUnsent, serverNow, whileSignedIn } from '../account';
-import { myId } from './conversations';
+import { conversationEvents, myId } from './conversations';
 import { abortDelivery, deliver, resumeDelivery, stopDelivery } from './delivery';
 import {
   closeQueue,
@@ -18,6 +19,7 @@ import {
 } from './queue';
 import { messageEvents } from './sync';
 import { useThreads } from './threadStore';
+import { keepsTraces } from './traces';
 import { endTyping } from './typing';
 import { withQuoteFrom } from './window';
 
@@ -94,14 +96,29 @@ async function resume() {
   resumeDelivery();
 }
 
+function quoting() {
+  return useQueue.getState().items.filter(({ replyTo }) => replyTo?.state === 'shown');
+}
+
 useThreads.subscribe(dropDelivered);
+keepsTraces(() =>
+  quoting().map(({ conversationId, replyTo: { seq } }) => ({ conversationId, seq })),
+);
 messageEvents.on('message', (message) => {
-  for (const item of useQueue.getState().items) {
+  for (const item of quoting()) {
     const { replyTo } = withQuoteFrom(item, message);
     if (replyTo !== item.replyTo) updateQueued(item.clientId, { replyTo });
   }
 });
+// The original is out of reach even after being added again, so a reply to it could never be sent.
+conversationEvents.on('lost', (id) => {
+  for (const { clientId, conversationId, replyTo } of useQueue.getState().items) {
+    if (conversationId === id && replyTo) updateQueued(clientId, { replyTo: null });
+  }
+});
 onLive('resync', resume);
+// Offline there is no `resync`, and this tab must still show, and warn of, what another has queued.
+onForegroundChange((isForeground) => isForeground && readQueue());
 reportUnsent(() => useQueue.getState().items.length);
 whileSignedIn((me) => {
   openQueue(me.id);

@@ -48,6 +48,11 @@ export const membersQuery = createQuery({
   refetchOn: { 'conversation.changed': isAbout, 'catalog.changed': isCatalog('directory') },
 });
 
+conversationEvents.on('lost', (lostId) => {
+  membersQuery.patch((data, { id }) => (id === lostId ? undefined : data));
+  membersQuery.invalidate(({ id }) => id === lostId);
+});
+
 export const readersQuery = createQuery({
   name: 'chat/readers',
   fetch: fetchReaders,

@@ -4,6 +4,7 @@ import { forgetMedia } from '../media';
 import { conversationEvents } from './conversations';
 import { cacheLazily } from './saved';
 import { messageEvents } from './sync';
+import { keepsTraces } from './traces';
 
 const CACHE_NAME = 'chat/seenMedia';
 const MOST_REMEMBERED = 1000;
@@ -24,14 +25,15 @@ function forget(messageId) {
 
 /** Notes the files of messages that may be shown, and drops those of deleted ones from the phone. */
 export function trackMedia(messages) {
-  for (const { id, conversationId, mediaKey, deletedAt } of messages) {
+  for (const { id, conversationId, seq, mediaKey, deletedAt } of messages) {
     if (deletedAt && seen.has(id)) forget(id);
     if (!mediaKey || seen.has(id)) continue;
-    seen.set(id, { conversationId, mediaKey });
+    seen.set(id, { conversationId, seq, mediaKey });
     save();
   }
 }
 
+keepsTraces(() => [...seen.values()]);
 messageEvents.on('message', (message) => trackMedia([message]));
 messageEvents.on('page', trackMedia);
 conversationEvents.on('lost', (lostId) => {

@@ -66,13 +66,6 @@ function lagOf(id, changeCount = getConversation(id)?.changeCount) {
   return changeCount - getThread(id)?.changeCount || 0;
 }
 
-async function fetchAllChanges(id, since) {
-  const page = await fetchChanges(id, since);
-  if (!page.hasMore) return page;
-  const rest = await fetchAllChanges(id, page.changeCount);
-  return { ...rest, items: [...page.items, ...rest.items] };
-}
-
 /** Brings a thread up to a change count, by default its conversation's. Never rejects. */
 export async function catchUp(id, changeCount) {
   const lag = lagOf(id, changeCount);
@@ -84,7 +77,7 @@ export async function catchUp(id, changeCount) {
   }
   await inTurn(id, async (apply) => {
     if (lagOf(id, changeCount) <= 0) return;
-    const changes = await fetchAllChanges(id, getThread(id).changeCount);
+    const changes = await fetchChanges(id, { since: getThread(id).changeCount });
     apply((thread) =>
       thread.changeCount < changes.changeCount ? withChanges(thread, changes) : thread,
     );
@@ -102,8 +95,8 @@ function catchUpAll() {
 
 function forget(id) {
   errands.delete(id);
-  if (!getThread(id)) return;
-  if (!getConversation(id)) return dropThread(id);
+  // Even with no thread here, another tab may have left one on disk.
+  if (!getThread(id) || !getConversation(id)) return dropThread(id);
   startThread(id);
   messageEvents.emit('restarted', id);
 }

@@ -1,42 +1,34 @@
 import { create } from 'zustand';
 import { whileSignedIn } from '../account';
-import { readCache, writeCache } from '../cache';
+import { readCacheUnder, writeCache } from '../cache';
 import { cacheLazily, thatFit } from './saved';
 import { threadOf } from './window';
 
-const INDEX_NAME = 'chat/threads';
+// There is no index of the cached threads: another tab's would be missing from it, and never updated.
+const FOLDER = 'chat/thread/';
 const MOST_THREADS = 20;
 
 /** Threads by conversation id, least recently used first. */
 export const useThreads = create(() => ({}));
 
-function cacheNameOf(id) {
-  return `chat/thread/${id}`;
-}
-
 export function getThread(id) {
   return useThreads.getState()[id];
 }
 
-function replaceAll(threads) {
-  useThreads.setState(threads, true);
-  writeCache(INDEX_NAME, Object.keys(threads));
-}
-
 export function dropThread(id) {
   const { [id]: _dropped, ...others } = useThreads.getState();
-  writeCache(cacheNameOf(id), undefined);
-  replaceAll(others);
+  writeCache(FOLDER + id, undefined);
+  useThreads.setState(others, true);
 }
 
 export function putThread(id, thread) {
   const { [id]: old, ...others } = useThreads.getState();
   if (thread === old) return;
-  replaceAll({ ...others, [id]: thread });
+  useThreads.setState({ ...others, [id]: thread }, true);
 
   const { firstSeq, changeCount, latest } = thread;
   if (latest !== old?.latest || changeCount !== old.changeCount) {
-    cacheLazily(cacheNameOf(id), () => {
+    cacheLazily(FOLDER + id, () => {
       return { firstSeq, changeCount, latest: thatFit([...latest].reverse()).reverse() };
     });
   }
@@ -49,8 +41,10 @@ export function updateThread(id, change) {
 }
 
 whileSignedIn(() => {
-  const cached = (readCache(INDEX_NAME) ?? []).map((id) => [id, readCache(cacheNameOf(id))]);
-  const threads = cached.filter(([, saved]) => saved).map(([id, saved]) => [id, threadOf(saved)]);
+  const endOf = ([, { latest }]) => latest.at(-1)?.sentAt ?? '';
+  const threads = readCacheUnder(FOLDER)
+    .sort((a, b) => (endOf(a) < endOf(b) ? -1 : 1))
+    .map(([id, saved]) => [id, threadOf(saved)]);
   useThreads.setState(Object.fromEntries(threads), true);
   return () => useThreads.setState({}, true);
 });

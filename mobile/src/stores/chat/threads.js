@@ -122,11 +122,12 @@ export function openThread(id, { aroundSeq } = {}) {
   };
 }
 
-/** Fetches the end of chats that are likely to be opened, so that they open at once and offline. */
-export function prefetchThreads(ids) {
+/** Fetches the end of chats, so that they open at once and offline. Never rejects. */
+export async function prefetchThreads(ids) {
   if (isOffline()) return;
-  for (const id of ids.filter(getConversation)) {
+  const filling = ids.filter(getConversation).map((id) => {
     if (!getThread(id)) startThread(id);
-    fillLatest(id).catch(() => {});
-  }
+    return fillLatest(id);
+  });
+  await Promise.allSettled(filling);
 }

@@ -128,6 +128,18 @@ test('recent chats stay readable offline, and what was deleted meanwhile then le
   expect(await reopened.stored()).toContain('Reply');
 });
 
+test('leaving the app saves recent chats that were never opened', async () => {
+  const { company, chat, app } = await setUp(3);
+
+  app.setForeground(false);
+
+  await expect.poll(() => app.shown(chat)).toHaveLength(3);
+  await app.stored();
+  app.kill();
+  const reopened = await openChat(company, null, { disk: app.disk, online: false });
+  expect(reopened.shown(chat).map(seqOf)).toEqual([1, 2, 3]);
+});
+
 test('a deleted photo closes in the viewer and leaves the phone', async () => {
   const { ben, chat, app } = await setUp(0);
   const { mediaKey } = await upload(ben, 'photo');
