@@ -20,6 +20,10 @@ export function rejectRequest(id, rejection, options) {
   return http.post(`/finance/loan-requests/${id}/rejection`, rejection, options);
 }
 
+export function fetchTrail(params) {
+  return http.get('/finance/audit-entries', { params });
+}
+
 export function fetchSkips() {
   return http.get('/finance/loan-skips');
 }

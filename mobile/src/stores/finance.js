@@ -10,6 +10,7 @@ import {
   fetchRequest,
   fetchRequests,
   fetchSkips,
+  fetchTrail,
   fetchWaiting,
 } from '../api/finance';
 import { createQuery, isCatalog } from './createQuery';
@@ -30,6 +31,7 @@ export const requestQuery = financeQuery('request', fetchRequest);
 export const skipsQuery = financeQuery('skips', fetchSkips);
 export const loansQuery = financeQuery('loans', fetchLoans);
 export const loanQuery = financeQuery('loan', fetchLoan);
+export const trailQuery = financeQuery('trail', fetchTrail);
 export const portfolioQuery = financeQuery('portfolio', fetchPortfolio);
 export const payrollMonthsQuery = financeQuery('payrollMonths', fetchPayrollMonths);
 export const payrollMonthQuery = financeQuery('payrollMonth', fetchPayrollMonth);

@@ -16,6 +16,7 @@ const GROUPS = {
     ['leavers', 'loans?status=leavers', 'account-arrow-right-outline'],
     ['portfolio', 'portfolio', 'chart-bar'],
     ['decided', 'requests', 'history'],
+    ['trail', 'audit', 'eye-outline'],
   ],
   setUp: [
     ['products', 'products', 'tag-outline'],

@@ -6,8 +6,9 @@ import { listLoans, readLoan } from '../../domain/loans/loans.js';
 import { readPortfolio } from '../../domain/loans/portfolio.js';
 import { reverseEntry } from '../../domain/loans/reversals.js';
 import { cancelLoan, payOut, recordRepayment, writeOff } from '../../domain/loans/servicing.js';
+import { listTrail } from '../../domain/loans/trail.js';
 import { route } from '../route.js';
-import { directoryEntry, listOf, pageQuery } from '../shapes/common.js';
+import { dateTime, directoryEntry, listOf, pageQuery } from '../shapes/common.js';
 import { loan, loanSummary } from '../shapes/loans.js';
 
 const roles = ['finance'];
@@ -20,6 +21,15 @@ const portfolio = z.object({
   owedByLeavers: z.int(),
   products: z.array(z.object({ name: z.string(), outstanding: z.int() })),
   months: z.array(z.object({ month: z.string(), due: z.int(), outstandingAfter: z.int() })),
+});
+
+const trailEntry = z.object({
+  id: z.string(),
+  action: z.string(),
+  actorName: z.string().nullable(),
+  subjectName: z.string().nullable(),
+  details: z.looseObject({}),
+  at: dateTime,
 });
 
 function step(name, summary, body, command) {
@@ -60,5 +70,15 @@ export const routes = [
     'GET /finance/portfolio',
     { summary: 'What is outstanding, and due by month', roles, returns: portfolio },
     ({ context }) => readPortfolio(context),
+  ),
+  route(
+    'GET /finance/audit-entries',
+    {
+      summary: 'Every decision, edit, export and look at pay, newest first',
+      roles,
+      query: pageQuery,
+      returns: listOf(trailEntry),
+    },
+    ({ context, query }) => listTrail(context, query),
   ),
 ];

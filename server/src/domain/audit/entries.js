@@ -9,9 +9,11 @@ export function audit(tx, action, subjectId, details) {
   return auditAll(tx, [{ action, subjectId, details }]);
 }
 
+/** An entry may name another role as its `reader`, which keeps it from admins. */
 export function auditAll({ db, actor, now }, entries) {
-  const rows = entries.map(({ action, subjectId, details = {} }) => ({
+  const rows = entries.map(({ action, subjectId, details = {}, reader = 'admin' }) => ({
     id: newId(),
+    reader,
     actorId: actor?.id ?? null,
     action,
     subjectId,

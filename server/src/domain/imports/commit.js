@@ -1,5 +1,5 @@
 import { conflict, invalid } from '../../infra/refusal.js';
-import { audit } from '../audit/entries.js';
+import { auditAll } from '../audit/entries.js';
 import { lockCurrency } from '../office/office.js';
 import { assess, fingerprintOf } from './assess.js';
 import { hasAmounts } from './definitions.js';
@@ -8,6 +8,10 @@ import { problemsOf } from './report.js';
 export function problemLine({ row, column, message }) {
   const place = [row && `Row ${row}`, column].filter(Boolean).join(', ');
   return place ? `${place}: ${message}` : message;
+}
+
+export function auditImport(tx, { kind, auditReader }, action, subjectId, details) {
+  return auditAll(tx, [{ reader: auditReader, action, subjectId, details: { kind, ...details } }]);
 }
 
 /** Assesses again under the import's locks, and refuses unless all of it can go in as previewed. */
@@ -32,12 +36,12 @@ export async function applyChanges(tx, definition, { changes, counts }, money, d
     throw conflict('preview_outdated', 'The currency has just changed. Check the file again.');
   }
   await definition.apply(tx, changes);
-  await audit(tx, 'import.applied', null, { kind: definition.kind, ...counts, ...details });
+  await auditImport(tx, definition, 'import.applied', null, { ...counts, ...details });
   return { status: 'applied', counts };
 }
 
 /** A preview sets the file's amounts beside the stored ones, so it is a look at them. */
 export async function auditPreview(context, definition) {
   if (!context.actor || !hasAmounts(definition)) return;
-  await context.transact((tx) => audit(tx, 'import.previewed', null, { kind: definition.kind }));
+  await context.transact((tx) => auditImport(tx, definition, 'import.previewed', null));
 }

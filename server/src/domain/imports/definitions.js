@@ -10,7 +10,8 @@ import { requireCurrency } from '../office/office.js';
  * - `plan(context, rows, options)`: reads only, and returns `{ entries, problems }`. An entry is
  *   `{ row, employeeId, label, before, after }`, the last two by column; what is new has no `before`.
  * - `apply(tx, changes)`: writes the entries that differ. Each has gained `action` and `changed`.
- * - Optionally `lock(tx)`, to hold still what `plan` reads; `canDeactivateMissing`; and
+ * - Optionally `lock(tx)`, to hold still what `plan` reads; `canDeactivateMissing`;
+ *   `auditReader`, the role that reads its audit entries in place of admin; and
  *   `colleagueAlerts`, a notification’s `{ module, link }`, if one’s own row needs a colleague.
  */
 export function requireImport({ services, actor }, kind) {

@@ -2,12 +2,11 @@ import { DAY, after } from '@companion/rules/common/durations';
 import { newId } from '../../infra/ids.js';
 import { toRoles } from '../../infra/live/audience.js';
 import { conflict, forbidden, notFound } from '../../infra/refusal.js';
-import { audit } from '../audit/entries.js';
 import { notify, withdrawNotifications } from '../notifications/notify.js';
 import { lockCurrency } from '../office/office.js';
 import { holdersOf } from '../people/accounts.js';
 import { assess } from './assess.js';
-import { applyChanges, assessForGood, auditPreview } from './commit.js';
+import { applyChanges, assessForGood, auditImport, auditPreview } from './commit.js';
 import { moneyFor, requireImport } from './definitions.js';
 import { reportOf } from './report.js';
 
@@ -45,7 +44,8 @@ async function drop(tx, matches) {
 }
 
 /** Keeps an import that changes its sender's own row, whole, until a colleague confirms it. */
-export async function holdImport(tx, { kind, role, colleagueAlerts }, fileName, rows) {
+export async function holdImport(tx, definition, fileName, rows) {
+  const { kind, role, colleagueAlerts } = definition;
   const colleagues = (await holdersOf(tx, role)).filter((id) => id !== tx.actor.id);
   if (colleagues.length === 0) {
     const message = `This file changes your own row, and nobody else has the ${role} role to confirm it. Leave your row out.`;
@@ -66,7 +66,7 @@ export async function holdImport(tx, { kind, role, colleagueAlerts }, fileName, 
       createdAt: tx.now,
     })
     .execute();
-  await audit(tx, 'import.held', id, { kind });
+  await auditImport(tx, definition, 'import.held', id);
   await notify(tx, colleagues, {
     ...colleagueAlerts,
     title: `${tx.actor.name} asks you to confirm an import`,
@@ -121,10 +121,10 @@ export function confirmHeld(context, kind, id, options) {
 }
 
 export function discardHeld(context, kind, id) {
-  requireImport(context, kind);
+  const definition = requireImport(context, kind);
   return context.transact(async (tx) => {
     await take(tx, kind, id);
-    await audit(tx, 'import.discarded', id, { kind });
+    await auditImport(tx, definition, 'import.discarded', id);
   });
 }
 

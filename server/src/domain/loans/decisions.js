@@ -1,12 +1,12 @@
 import { newId } from '../../infra/ids.js';
 import { conflict, invalid } from '../../infra/refusal.js';
-import { audit } from '../audit/entries.js';
 import { withdrawNotifications } from '../notifications/notify.js';
 import { alertBorrower, alertFinance, announce, changeLoans, refuseOwn } from './changes.js';
 import { saveLoans } from './ledger.js';
 import { findProblem, findStanding } from './offers.js';
 import { listProducts } from './products.js';
 import { closeRequest, refuseUnlessSubmitted, requireRequest } from './requests.js';
+import { auditFinance } from './trail.js';
 
 const SUGGESTION_FIELDS = { amount: 'suggestedAmount', months: 'suggestedMonths' };
 
@@ -27,7 +27,7 @@ async function giveFirstApproval(tx, { id, employeeId, status }) {
     .set({ firstApproverId: tx.actor.id, firstApprovedAt: tx.now })
     .where('id', '=', id)
     .execute();
-  await audit(tx, 'loanRequest.firstApproved', id);
+  await auditFinance(tx, 'loanRequest.firstApproved', employeeId, { requestId: id });
   await withdrawNotifications(tx, id);
   const link = `/finance/requests/${id}`;
   await alertFinance(tx, { subjectId: id, link, except: [employeeId, tx.actor.id] });
@@ -52,7 +52,7 @@ async function grantLoan(tx, request) {
       createdAt: tx.now,
     },
   ]);
-  await audit(tx, 'loanRequest.approved', requestId);
+  await auditFinance(tx, 'loanRequest.approved', employeeId, { requestId });
 }
 
 /** Approves as asked, on the terms agreed to, if the person's pay and debts still allow it. */
@@ -93,6 +93,6 @@ export function rejectRequest(context, id, { reason, suggestedAmount, suggestedM
       comment: reason,
       suggestion: suggestion ? JSON.stringify(suggestion) : null,
     });
-    await audit(tx, 'loanRequest.rejected', id);
+    await auditFinance(tx, 'loanRequest.rejected', request.employeeId, { requestId: id });
   });
 }

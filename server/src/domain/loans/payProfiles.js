@@ -1,9 +1,9 @@
 import { forAll, upsertAll } from '../../infra/db/bulk.js';
-import { audit } from '../audit/entries.js';
 import { lockCurrency } from '../office/office.js';
 import { readEntry } from '../people/directory.js';
 import { refuseUnconfirmed } from '../people/identity.js';
 import { announce, changeLoans, lockLoans, refuseOwn } from './changes.js';
+import { auditFinance, auditLookAtPay } from './trail.js';
 
 export async function findPayProfiles({ db }, employeeIds) {
   const rows = await forAll(employeeIds, (chunk) =>
@@ -35,11 +35,6 @@ export async function savePayProfiles(tx, profiles) {
   );
 }
 
-/** Records that finance saw someone's pay. Admins read the log, so a borrower is never named. */
-export function auditLookAtPay(context, page, subjectId = null) {
-  return context.transact((tx) => audit(tx, 'pay.viewed', subjectId, { page }));
-}
-
 export async function viewPayProfile(context, employeeId) {
   const employee = await readEntry(context, employeeId);
   await auditLookAtPay(context, 'payProfile', employeeId);
@@ -52,6 +47,6 @@ export function editPayProfile(context, employeeId, profile) {
     await readEntry(tx, employeeId);
     await refuseUnconfirmed(tx, employeeId);
     await savePayProfiles(tx, [{ ...profile, employeeId }]);
-    await audit(tx, 'payProfile.changed', employeeId);
+    await auditFinance(tx, 'payProfile.changed', employeeId);
   });
 }

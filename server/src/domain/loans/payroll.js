@@ -4,7 +4,6 @@ import { plainAmount } from '@companion/rules/money/format';
 import { insertAll } from '../../infra/db/bulk.js';
 import { csvFile } from '../../infra/exports/csvFile.js';
 import { conflict, invalid, notFound } from '../../infra/refusal.js';
-import { audit } from '../audit/entries.js';
 import { requireCurrency } from '../office/office.js';
 import { announce, changeLoans, refuseOwn } from './changes.js';
 import { post, requireLoan, saveLoans } from './ledger.js';
@@ -14,6 +13,7 @@ import { officeToday } from './payrollCalendar.js';
 import { findPayrollMonth, frozenLines, scheduledLines, whyNotExportable } from './payrollLines.js';
 import { announceOffers } from './settings.js';
 import { lapseSkips, waitingSkips } from './skips.js';
+import { auditFinance } from './trail.js';
 
 const CSV_HEADER = ['month', 'employeeNo', 'name', 'loan', 'loanId', 'amount', 'currency'];
 
@@ -52,7 +52,7 @@ async function freeze(tx, month) {
 export async function exportPayroll(context, month) {
   await changeLoans(context, async (tx) => {
     if (!(await findPayrollMonth(tx, month))) await freeze(tx, month);
-    await audit(tx, 'payroll.exported', null, { month });
+    await auditFinance(tx, 'payroll.exported', null, { month });
   });
   const money = await requireCurrency(context);
   const rows = (await frozenLines(context, month)).map((line) => [
@@ -82,7 +82,8 @@ export function alterLine(context, month, loanId, { amount }) {
         'This month is confirmed. Reverse the deduction instead.',
       );
     }
-    refuseOwn(tx, (await requireLoan(tx, loanId)).employeeId);
+    const { employeeId } = await requireLoan(tx, loanId);
+    refuseOwn(tx, employeeId);
     const isLine = (eb) => eb.and({ month, loanId });
     const line = await tx.db
       .selectFrom('payrollLines')
@@ -95,7 +96,7 @@ export function alterLine(context, month, loanId, { amount }) {
       throw invalid('above_due', message, { field: 'amount' });
     }
     await tx.db.updateTable('payrollLines').set({ amount }).where(isLine).execute();
-    await audit(tx, 'payroll.lineAltered', loanId, { month });
+    await auditFinance(tx, 'payroll.lineAltered', employeeId, { loanId, month });
     announce(tx, []);
   });
 }
@@ -129,7 +130,7 @@ export function confirmPayroll(context, month) {
       .set({ confirmedAt: tx.now })
       .where('id', '=', month)
       .execute();
-    await audit(tx, 'payroll.confirmed', null, { month });
+    await auditFinance(tx, 'payroll.confirmed', null, { month });
     announce(
       tx,
       lines.map((line) => line.employeeId),

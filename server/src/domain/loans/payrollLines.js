@@ -2,9 +2,9 @@ import { matcherFor } from '@companion/rules/common/fold';
 import { monthName, monthOf, shiftMonth } from '@companion/rules/loans/months';
 import { totalOf } from '@companion/rules/loans/schedule';
 import { loansWithPeople } from './loans.js';
-import { auditLookAtPay } from './payProfiles.js';
 import { earliestOpenMonth, latestExport, officeToday } from './payrollCalendar.js';
 import { waitingSkips } from './skips.js';
+import { auditLookAtPay } from './trail.js';
 
 function selectLines(context) {
   return loansWithPeople(context)

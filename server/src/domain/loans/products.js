@@ -2,10 +2,10 @@ import { fold } from '@companion/rules/common/fold';
 import { upsertAll } from '../../infra/db/bulk.js';
 import { newId } from '../../infra/ids.js';
 import { conflict, notFound } from '../../infra/refusal.js';
-import { audit } from '../audit/entries.js';
 import { lockCurrency } from '../office/office.js';
 import { changeLoans } from './changes.js';
 import { announceOffers } from './settings.js';
+import { auditFinance } from './trail.js';
 
 export async function listProducts({ db }) {
   const rows = await db.selectFrom('loanProducts').selectAll().orderBy('id').execute();
@@ -25,7 +25,8 @@ export function saveProduct(context, rules, id) {
 
     const saved = { id: id ?? newId(), version: (current?.version ?? 0) + 1 };
     await upsertAll(tx.db, 'loanProducts', [{ ...saved, rules: JSON.stringify(rules) }], 'id');
-    await audit(tx, current ? 'loanProduct.changed' : 'loanProduct.added', saved.id);
+    const action = current ? 'loanProduct.changed' : 'loanProduct.added';
+    await auditFinance(tx, action, null, { productId: saved.id, name: rules.name });
     announceOffers(tx);
     return { ...rules, ...saved };
   });

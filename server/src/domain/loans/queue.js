@@ -4,9 +4,9 @@ import { newestFirst, oldestFirst } from '../../infra/db/paging.js';
 import { findEntries } from '../people/directory.js';
 import { loansWithPeople, withEmployees } from './loans.js';
 import { amountFormatter, findStandings } from './offers.js';
-import { auditLookAtPay } from './payProfiles.js';
 import { describeRequest, requireRequest, selectRequests } from './requests.js';
 import { waitingSkips } from './skips.js';
+import { auditLookAtPay } from './trail.js';
 
 function assess(request, standing, formatAmount) {
   const { profile, openLoans, capPercent } = standing;
@@ -62,7 +62,7 @@ export async function listRequests(context, { status, ...page }) {
 
 export async function reviewRequest(context, id) {
   const [request] = await forFinance(context, [await requireRequest(context, id)]);
-  if (request.affordability) await auditLookAtPay(context, 'request', id);
+  if (request.affordability) await auditLookAtPay(context, 'request', request.employeeId);
   return request;
 }
 

@@ -86,7 +86,6 @@ async function requireOfferedProduct(tx, { productId, productVersion }) {
   return product;
 }
 
-// What an employee does is kept out of the audit log, where an admin would see who borrows.
 export function submitRequest(context, input) {
   return changeLoans(context, async (tx) => {
     const { amount, months, reason, documentKeys = [] } = input;

@@ -1,7 +1,6 @@
 import { monthName, monthsWithin } from '@companion/rules/loans/months';
 import { repayEarly, startingIn } from '@companion/rules/loans/repayment';
 import { conflict, invalid } from '../../infra/refusal.js';
-import { audit } from '../audit/entries.js';
 import { requireCalendar } from '../office/office.js';
 import { findActor } from '../people/accounts.js';
 import { alertBorrower, announce, changeLoans, refuseOwn } from './changes.js';
@@ -11,6 +10,7 @@ import { amountFormatter } from './offers.js';
 import { findPayProfile } from './payProfiles.js';
 import { firstMonthFor, officeToday, rowWithPayroll } from './payrollCalendar.js';
 import { lapseSkipsOf } from './skips.js';
+import { auditFinance } from './trail.js';
 
 const WRONG_STATUS = {
   approved: 'This loan has not been paid out',
@@ -30,7 +30,7 @@ export function serviceLoan(context, id, { action, status }, work) {
 
     await lapseSkipsOf(tx, await requireLoan(tx, id));
     const changed = await readLoan(tx, id);
-    await audit(tx, action, id);
+    await auditFinance(tx, action, loan.employeeId, { loanId: id });
     await alertBorrower(tx, loan.employeeId, `/loans/${id}`);
     announce(tx, [loan.employeeId], changed);
     return changed;

@@ -1,7 +1,7 @@
 import { toStaff } from '../../infra/live/audience.js';
-import { audit } from '../audit/entries.js';
 import { readSettings, writeSettings } from '../office/settings.js';
 import { changeLoans } from './changes.js';
+import { auditFinance } from './trail.js';
 
 export function readLoanSettings(context) {
   return readSettings(context, 'loans', { capPercent: 30, cutOffDay: 20 });
@@ -15,7 +15,7 @@ export function announceOffers(tx) {
 export function saveLoanSettings(context, settings) {
   return changeLoans(context, async (tx) => {
     await writeSettings(tx, 'loans', settings);
-    await audit(tx, 'loanSettings.changed', null);
+    await auditFinance(tx, 'loanSettings.changed');
     announceOffers(tx);
     return settings;
   });

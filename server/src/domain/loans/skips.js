@@ -2,7 +2,6 @@ import { monthName, monthsWithin } from '@companion/rules/loans/months';
 import { skipMonth } from '@companion/rules/loans/repayment';
 import { newId } from '../../infra/ids.js';
 import { conflict, invalid, notFound } from '../../infra/refusal.js';
-import { audit } from '../audit/entries.js';
 import { withdrawNotifications } from '../notifications/notify.js';
 import { alertBorrower, alertFinance, announce, changeLoans, refuseOwn } from './changes.js';
 import { requireLoan, saveLoans } from './ledger.js';
@@ -10,6 +9,7 @@ import { readOwnLoan, withEmployees } from './loans.js';
 import { findPayProfile } from './payProfiles.js';
 import { rowWithPayroll } from './payrollCalendar.js';
 import { refuseUnlessSubmitted } from './requests.js';
+import { auditFinance } from './trail.js';
 
 export function waitingSkips({ db }) {
   return db
@@ -106,6 +106,9 @@ export function decideSkip(context, id, { status, reason = null }) {
       decidedById: tx.actor.id,
       comment: reason,
     });
-    await audit(tx, `loanSkip.${status}`, id);
+    await auditFinance(tx, `loanSkip.${status}`, loan.employeeId, {
+      loanId: loan.id,
+      month: skip.month,
+    });
   });
 }

@@ -67,6 +67,7 @@ async function plan(context, rows) {
 export const loansImport = {
   kind: 'loans',
   role: 'finance',
+  auditReader: 'finance',
   colleagueAlerts: { module: 'loans', link: '/finance/imports/loans' },
   columns: [
     EMPLOYEE_NO,

@@ -37,6 +37,7 @@ async function plan(context, rows) {
 export const payImport = {
   kind: 'pay',
   role: 'finance',
+  auditReader: 'finance',
   colleagueAlerts: { module: 'loans', link: '/finance/imports/pay' },
   columns: [
     { ...EMPLOYEE_NO, unique: true },

@@ -47,7 +47,7 @@ test('pay comes in as payroll saves it, once, and nobody else hears or reads of 
   expect(raise.changes).toMatchObject([
     { fields: [{ column: 'netPay', from: '€4,000.50', to: '€4,100.00' }] },
   ]);
-  const log = await admin.get('/admin/audit-entries');
+  const log = await finance.get('/finance/audit-entries');
   expect(log.items[0]).toMatchObject({ action: 'import.previewed', details: { kind: 'pay' } });
   expect(JSON.stringify(log.items.map(({ details }) => details))).not.toMatch(/4000|4100|3250/);
 

@@ -92,13 +92,15 @@ export async function up({ db, createTable, id, ref, text, instant, integer, boo
     'auditEntries',
     {
       id,
+      // The one role that may read the entry.
+      reader: text,
       actorId: ref('employees').optional(),
       action: text,
       subjectId: text.optional(),
       details: json,
       at: instant,
     },
-    { indexes: [['subjectId']] },
+    { indexes: [['subjectId'], ['reader', 'id']] },
   );
 
   await createTable(
