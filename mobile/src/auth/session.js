@@ -102,14 +102,12 @@ export async function signIn() {
   await checkHealth();
   const answer = await openCompanyLogin({ forceLogin: Boolean(await storage.get(FORCE_LOGIN)) });
   if (!answer) return;
+  // Until this works, the provider must not offer the same account again without asking.
+  await storage.set(FORCE_LOGIN, 'yes');
   if (answer.error)
     throw new Error(t(answer.error === 'access_denied' ? 'signIn.denied' : 'signIn.providerDown'));
 
-  const session = await createSession(answer).catch(async (error) => {
-    // Otherwise the provider would offer the same refused account again without asking.
-    await storage.set(FORCE_LOGIN, 'yes');
-    throw error;
-  });
+  const session = await createSession(answer);
   setBearerToken(session.token);
   const profile = await fetchProfile();
   await Promise.all([
