@@ -13,7 +13,7 @@ test('on a fresh install, an admin mends a staff list, previews it and imports i
   open,
 }) => {
   const company = await start({ timeZone: null });
-  const page = await open(company, company.admin, 'admin/people');
+  const page = await open(company, company.admin, 'admin/people/import');
   const header = 'Employee No;Name;E-mail;Department';
   const file = [
     header,

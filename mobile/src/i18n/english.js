@@ -1,4 +1,5 @@
 import common from './en/common.json';
+import audit from './en/audit.json';
 import chat from './en/chat.json';
 import conversation from './en/conversation.json';
 import finance from './en/finance.json';
@@ -13,10 +14,12 @@ import policies from './en/policies.json';
 import rooms from './en/rooms.json';
 import salon from './en/salon.json';
 import scanning from './en/scanning.json';
+import staff from './en/staff.json';
 import updates from './en/updates.json';
 
 export const english = {
   ...common,
+  audit,
   chat,
   conversation,
   finance,
@@ -31,5 +34,6 @@ export const english = {
   rooms,
   salon,
   scanning,
+  staff,
   updates,
 };

@@ -112,6 +112,13 @@ const DESTINATIONS = [
     roles: ADMIN,
   },
   {
+    key: 'adminDepartments',
+    path: '/admin/departments',
+    icon: 'sitemap-outline',
+    group: 'admin',
+    roles: ADMIN,
+  },
+  {
     key: 'adminUpdates',
     path: '/admin/updates',
     icon: 'bullhorn-outline',
@@ -163,6 +170,14 @@ const DESTINATIONS = [
     group: 'admin',
     roles: ADMIN,
   },
+  {
+    key: 'adminFeatures',
+    path: '/admin/features',
+    icon: 'toggle-switch-outline',
+    group: 'admin',
+    roles: ADMIN,
+  },
+  { key: 'adminAudit', path: '/admin/audit', icon: 'history', group: 'admin', roles: ADMIN },
 ];
 
 export function mayOpen(me, destination) {

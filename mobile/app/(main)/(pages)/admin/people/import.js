@@ -1,4 +1,4 @@
-import { ImportScreen } from '../../../../src/screens/imports/ImportScreen';
+import { ImportScreen } from '../../../../../src/screens/imports/ImportScreen';
 
 export default function PeopleImport() {
   return <ImportScreen kind="people" />;
