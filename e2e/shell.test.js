@@ -126,6 +126,7 @@ test('an admin sets up a fresh office and turns a feature on', async ({ start, o
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
+  await button(page, /^Features/).click();
   await page.getByRole('switch', { name: 'Loans' }).click();
 
   await expect(page.getByRole('switch', { name: 'Loans' })).toBeChecked();

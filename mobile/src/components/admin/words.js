@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { t } from '../../i18n/translate';
 
 export function isDevice({ roles }) {
   return !roles.includes('employee');
