@@ -117,6 +117,23 @@ test('check 10: in airplane mode, send a text: it shows a clock icon, then deliv
   expect(await textsIn(ben, chat)).toEqual(['Have you boarded?', 'Just took off']);
 });
 
+test('a short message sent after long ones is in full view', async ({ start, open }) => {
+  const company = await start();
+  const { ana, ben } = company;
+  const chat = await startDirect(ana, ben);
+  await writeHistory(company, chat, 8, () => ({ sender: ben, text: 'A line\n'.repeat(7) }));
+  await say(ben, chat, 'Agreed?\nSay so');
+  await readAll(ana, chat);
+  const page = await open(company, ana, `chats/${chat.id}`);
+  await expect(bubble(page, 'Agreed? Say so')).toBeInViewport();
+  await page.context().setOffline(true);
+
+  for (const text of ['Yes', 'Gladly']) {
+    await send(page, text);
+    await expect(bubble(page, text)).toBeInViewport({ ratio: 0.9 });
+  }
+});
+
 test('a quote of the third of 500 messages lands twice, and the way down is unbroken', async ({
   start,
   open,

@@ -168,7 +168,7 @@ export function ConversationsPane({ selectedId }) {
 const styles = StyleSheet.create({
   pane: { flex: 1 },
   indent: { width: 8 },
-  search: { marginTop: 0, marginBottom: 2 },
+  search: { marginTop: 4, marginBottom: 2 },
   filters: { paddingHorizontal: 12, paddingBottom: 2 },
   archive: { gap: 26, paddingLeft: 26, paddingRight: 12 },
 });

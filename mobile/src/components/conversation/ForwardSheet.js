@@ -3,10 +3,10 @@ import { matcherFor } from '@companion/rules/common/fold';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import { useConversationList } from '../../stores/chat/conversations';
 import { forwardMessages } from '../../stores/chat/messageActions';
 import { showToast } from '../../stores/overlays';
 import { ConversationAvatar } from '../chat/ConversationAvatar';
+import { useListedConversations } from '../chat/useListedConversations';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
@@ -39,7 +39,7 @@ function Target({ conversation, isChosen, onPress }) {
 
 export function ForwardSheet({ messages, actions }) {
   const { t } = useTranslation();
-  const conversations = useConversationList();
+  const conversations = useListedConversations();
   const [text, setText] = useState('');
   const [chosen, setChosen] = useState([]);
   const [problem, setProblem] = useState(null);

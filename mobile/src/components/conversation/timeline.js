@@ -68,6 +68,14 @@ export function createTimeline(conversationId, view) {
   }
 
   /**
+   * Waits for the new row to be drawn. Sent to its end any sooner, the list stops short of it, by
+   * as much as it guessed that row's height wrong.
+   */
+  function showSent() {
+    requestAnimationFrame(() => listRef.current && toLatest({ animated: false }));
+  }
+
+  /**
    * Draws the divider above what is unread, and starts there unless given a `seq`. A stopgap shows
    * what the phone has while that place is still loading, and marks nothing read.
    */
@@ -84,5 +92,5 @@ export function createTimeline(conversationId, view) {
       store.setState({ waysBack: waysBack.filter((seq) => !seqs.includes(seq)) });
   }
 
-  return { store, listRef, start, jumpTo, toLatest, takeOver, notePassed };
+  return { store, listRef, start, jumpTo, toLatest, showSent, takeOver, notePassed };
 }

@@ -55,7 +55,7 @@ export function useComposition(conversationId) {
     sendText(conversationId, { ...finishedText(draft), replyTo });
     setDraft(wordsOf(null));
     view.setState({ replyTo: null });
-    timeline.toLatest({ animated: false });
+    timeline.showSent();
   }
 
   async function sendFiles(items) {
@@ -64,7 +64,7 @@ export function useComposition(conversationId) {
       const details = { text: caption || undefined, replyTo: index === 0 ? replyTo : null };
       await sendFile(conversationId, file, details).catch((error) => showToast(error.message));
     }
-    timeline.toLatest({ animated: false });
+    timeline.showSent();
   }
 
   function editLast() {

@@ -122,7 +122,7 @@ export function useHeader(conversation, { view, actions }, search) {
 }
 
 const styles = StyleSheet.create({
-  title: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 48 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 48, userSelect: 'none' },
   words: { flex: 1, minWidth: 0 },
   indent: { width: 4 },
   search: { marginLeft: 0, marginRight: 8, marginVertical: 0 },
