@@ -253,3 +253,23 @@ test('an admin adds, blocks and deactivates rooms, cancels a booking and exports
   await expect(button(page, 'Put back in use')).toBeVisible();
   expect(await alertsOf(ana)).toEqual([expect.stringContaining('no longer in use')]);
 });
+
+test('a lone quarter hour is wide enough to tap, and a change does not undo a decline', async ({
+  start,
+  open,
+}) => {
+  const company = await office(start);
+  const { ana, ben, roomA } = company;
+  const { id } = await book(ana, roomA, '09:30–10:00', { inviteeIds: [ben.id] });
+  await book(ben, roomA, '10:15–11:00');
+  const page = await open(company, ana, 'rooms?tab=timeline');
+  expect((await button(page, 'Room A, 10:00, Free').boundingBox()).width).toBe(44);
+
+  await button(page, 'Room A, 09:30, Your booking').click();
+  await button(page, 'Change time, room or title').click();
+  await sheetOf(page).getByRole('textbox', { name: 'Title' }).fill('Budget');
+  await ben.delete(`/room-bookings/${id}/invitation`);
+  await button(sheetOf(page), /^Save/).click();
+
+  await expect.poll(() => bookingsOf(ana)).toMatchObject([{ title: 'Budget', invitees: [] }]);
+});
