@@ -20,6 +20,9 @@ const timeouts = {
   expect: { poll: { timeout: 10_000, interval: 10 } },
 };
 
+// Node loads the server itself, as in production; only tests go through Vite.
+const loadedByNode = { deps: { external: [/\/(server\/(src|bin)|rules)\/(?!.*\.test\.js$)/] } };
+
 export default defineConfig({
   test: {
     projects: [
@@ -29,8 +32,7 @@ export default defineConfig({
           ...timeouts,
           name: 'server',
           include: ['server/{src,bin}/**/*.test.js'],
-          // Node loads the server itself, as in production; only tests go through Vite.
-          server: { deps: { external: [/\/(server\/(src|bin)|rules)\/(?!.*\.test\.js$)/] } },
+          server: loadedByNode,
         },
       },
       {
@@ -44,7 +46,14 @@ export default defineConfig({
           server: { deps: { external: [/\/server\/src\//], inline: ['axios'] } },
         },
       },
-      { test: { ...timeouts, name: 'cluster', include: ['server/test/cluster/*.test.js'] } },
+      {
+        test: {
+          ...timeouts,
+          name: 'cluster',
+          include: ['server/test/cluster/*.test.js'],
+          server: loadedByNode,
+        },
+      },
       {
         test: { name: 'install', include: ['server/test/install/*.test.js'], testTimeout: 900_000 },
       },

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { onTestFinished } from 'vitest';
 import { freePort } from '../freePort.js';
 
-/** A throwaway Redis that a test may stop and start again. */
+/** A throwaway Redis that a test may stop or freeze, and bring back. */
 export async function startRedis() {
   const port = await freePort();
   let child;
@@ -24,5 +24,6 @@ export async function startRedis() {
 
   await start();
   onTestFinished(stop);
-  return { url: `redis://127.0.0.1:${port}`, start, stop };
+  const [freeze, thaw] = ['SIGSTOP', 'SIGCONT'].map((signal) => () => child.kill(signal));
+  return { url: `redis://127.0.0.1:${port}`, start, stop, freeze, thaw };
 }

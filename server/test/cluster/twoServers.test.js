@@ -1,86 +1,117 @@
-import { expect, onTestFinished, test } from 'vitest';
-import { createCaller } from '../caller.js';
-import { spawnCompanion } from '../command.js';
-import { startCompany } from '../startCompany.js';
+import { setTimeout } from 'node:timers/promises';
+import { HOUR, MINUTE } from '@companion/rules/common/durations';
+import { expect, test } from 'vitest';
+import { readConfig } from '../../src/infra/config.js';
+import { runDueJobs } from '../../src/infra/jobs.js';
+import { openServices } from '../../src/services.js';
+import { numbers, say, seqOf } from '../chat.js';
+import { fetchMedia, upload } from '../media.js';
+import { addRoom, book } from '../rooms.js';
+import { emptyStorage } from '../scratch.js';
 import { startRedis } from './redis.js';
+import { startCluster } from './startCluster.js';
 
-/** The company's own server, and a second one in another process on the same database. */
-async function startCluster() {
-  const redis = await startRedis();
-  // The second server runs on the real clock.
-  const company = await startCompany({
-    now: new Date(),
-    ticking: true,
-    env: { REDIS_URL: redis.url },
-  });
-  const { PORT: _taken, ...env } = company.env;
-  const second = await spawnCompanion(['serve'], env);
-  onTestFinished(() => second.kill('SIGKILL'));
-  const chat = await company.ana.post('/conversations', {
-    type: 'direct',
-    memberIds: [company.ben.id],
-  });
-  const messages = `/conversations/${chat.id}/messages`;
-
-  return {
-    ...company,
-    redis,
-    second,
-    onSecond: ({ token }) => createCaller(second.url, token),
-    send: (person, text) => person.post(messages, { clientId: text, kind: 'text', text }),
-    history: async () => (await company.ana.get(`${messages}?after=0&limit=200`)).items,
-  };
-}
-
-test('a message sent through one server arrives live through the other', async () => {
-  const { ana, ben, onSecond, send } = await startCluster();
-  const live = await onSecond(ben).listen();
-
-  await send(ana, 'across');
-
-  expect((await live.next('message.new')).text).toBe('across');
-});
-
-test('both servers number one conversation without gaps or doubles', async () => {
-  const { ana, ben, onSecond, send, history } = await startCluster();
-  const texts = Array.from({ length: 40 }, (_, index) => `text-${index}`);
-
-  await Promise.all(
-    texts.flatMap((text) => [
-      send(ana, text),
-      send(onSecond(ana), text),
-      send(onSecond(ben), text),
-    ]),
-  );
-
-  expect((await history()).map(({ seq }) => seq)).toEqual(
-    Array.from({ length: 80 }, (_, index) => index + 1),
-  );
-});
-
-test('without Redis writes go on and a leaver is still shut out; its return asks for a resync', async () => {
-  const { admin, ana, ben, cho, redis, onSecond, send, history } = await startCluster();
+test('messages, typing, files and a deactivation cross between servers', async () => {
+  const { admin, ana, ben, cho, chat, onSecond, send } = await startCluster();
   const [benLive, choLive] = await Promise.all([onSecond(ben).listen(), onSecond(cho).listen()]);
 
-  await redis.stop();
-  await send(ana, 'meanwhile');
+  await ana.post(`/conversations/${chat.id}/typing`);
+  await send(ana, 'across');
+  const { mediaKey } = await upload(ana, 'photo');
+  await say(ana, chat, undefined, { kind: 'image', mediaKey });
+
+  expect(await benLive.next('typing')).toMatchObject({ employeeId: ana.id });
+  expect((await benLive.next('message.new')).text).toBe('across');
+  expect((await fetchMedia(onSecond(ben), mediaKey)).status).toBe(200);
+  expect((await choLive.drain()).filter(({ type }) => type !== 'resync')).toEqual([]);
+
   await admin.put(`/admin/employees/${cho.id}/deactivation`);
   expect(await choLive.closed).toBe(4401);
   await expect(onSecond(cho).get('/me')).rejects.toMatchObject({ status: 401 });
-
-  await redis.start();
-  await benLive.next('resync');
-  expect(await history()).toMatchObject([{ text: 'meanwhile' }]);
 });
 
-test('when a server dies, the other asks its sockets to resync and has all that was acknowledged', async () => {
+test('races across servers leave one winner for a room, and no gap or double in a chat', async () => {
+  const cluster = await startCluster();
+  const { ana, ben, onSecond, send, history } = cluster;
+  const room = await addRoom(cluster, 'Atlas');
+  const start = Math.ceil((Date.now() + HOUR) / (15 * MINUTE)) * 15 * MINUTE;
+  const times = { start: new Date(start), end: new Date(start + HOUR) };
+  const rivals = (await cluster.addCrowd(20)).map((each, index) =>
+    index % 2 ? onSecond(each) : each,
+  );
+
+  const statuses = await Promise.all(
+    rivals.map((rival) => book(rival, room, times).catch((refusal) => refusal)),
+  );
+  await Promise.all(
+    numbers(1, 40).flatMap((number) =>
+      [ana, onSecond(ana), onSecond(ben)].map((person) => send(person, `text-${number}`)),
+    ),
+  );
+
+  expect(statuses.map(({ status }) => status).sort()).toEqual([...Array(19).fill(409), 'booked']);
+  expect((await history()).map(seqOf)).toEqual(numbers(1, 80));
+});
+
+test('a server killed mid-traffic loses nothing, and the other asks its sockets to resync', async () => {
   const { ana, ben, second, onSecond, send, history } = await startCluster();
   const live = await ben.listen();
+  const acknowledged = [];
+  let movedOver = 0;
+
+  // As an app behind a load balancer does: the same client id again, on the server that is left.
+  async function keepSending(lane) {
+    for (const number of numbers(1, 30)) {
+      const text = `${lane}-${number}`;
+      const message = await send(onSecond(ana), text).catch(() => {
+        movedOver += 1;
+        return send(ana, text);
+      });
+      if (acknowledged.push(message) === 80) second.kill('SIGKILL');
+    }
+  }
+  await Promise.all(numbers(1, 8).map(keepSending));
+
+  expect(movedOver).toBeGreaterThan(0);
+  expect(await history()).toEqual(acknowledged.sort((a, b) => a.seq - b.seq));
+  expect(acknowledged.map(seqOf)).toEqual(numbers(1, 240));
+  await live.next('resync');
+});
+
+test('a server that stops cleanly makes nobody on the other fetch again', async () => {
+  const { ana, ben, second, onSecond, send } = await startCluster();
+  const live = await ben.listen();
   await send(onSecond(ana), 'last words');
+  await live.next('message.new');
   await live.drain();
 
-  await second.kill('SIGKILL');
+  expect(await second.kill()).toBe(0);
+  // Longer than a crashed server's silence lasts before it is noticed.
+  await setTimeout(7000);
 
-  await live.next('resync');
-  expect(await history()).toMatchObject([{ text: 'last words' }]);
+  expect(await live.drain()).toEqual([]);
+});
+
+test('a person’s rate limit is one allowance across servers', async () => {
+  const { cho, dee, onSecond } = await startCluster({ RATE_LIMIT_PER_MINUTE: '4' });
+  const statuses = [];
+
+  for (const caller of [cho, onSecond(cho), cho, onSecond(cho), cho, onSecond(cho), dee]) {
+    statuses.push((await caller.request('GET', '/me')).status);
+  }
+
+  expect(statuses).toEqual([200, 200, 200, 200, 429, 429, 200]);
+});
+
+test('servers that start together migrate once, and a job runs on only one', async () => {
+  const env = { ...(await emptyStorage()), REDIS_URL: (await startRedis()).url };
+  const open = () => openServices(readConfig(env), { hasSockets: true });
+  let runs = 0;
+  const jobs = [{ name: 'count', everyMs: HOUR, run: () => (runs += 1) }];
+
+  const servers = await Promise.all([open(), open(), open()]);
+  await Promise.all(servers.map((services) => runDueJobs(services, jobs)));
+  await Promise.all(servers.map((services) => services.close()));
+
+  expect(runs).toBe(1);
 });
