@@ -126,7 +126,9 @@ test('a short message sent after long ones is in full view', async ({ start, ope
   await readAll(ana, chat);
   const page = await open(company, ana, `chats/${chat.id}`);
   await expect(bubble(page, 'Agreed? Say so')).toBeInViewport();
+  // Offline, no answer from the server comes to nudge the list.
   await page.context().setOffline(true);
+  await expect(shown(page, 'Offline', { exact: true })).toBeVisible();
 
   for (const text of ['Yes', 'Gladly']) {
     await send(page, text);

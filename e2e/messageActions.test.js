@@ -1,5 +1,13 @@
 import { MINUTE } from '@companion/rules/common/durations';
-import { chatAsSeenBy, say, startDirect, startGroup, writeHistory } from '../server/test/chat.js';
+import {
+  chatAsSeenBy,
+  numbers,
+  say,
+  startDirect,
+  startGroup,
+  writeHistory,
+} from '../server/test/chat.js';
+import { upload } from '../server/test/media.js';
 import { DESKTOP } from './support/browser.js';
 import {
   bubble,
@@ -177,6 +185,24 @@ test('on a touch screen, a swipe replies and a long press opens the menu', async
   await touch('touchEnd');
   await menuItem(page, 'React with 🔥').tap();
   await expect(button(page, '🔥 1 reaction')).toBeVisible();
+
+  await say(ben, chat, null, { kind: 'voice', mediaKey: (await upload(ben, 'voice')).mediaKey });
+  const waveform = page.getByRole('slider', { name: 'Position' });
+  await waveform.hover();
+  const bars = await waveform.boundingBox();
+  const from = { x: bars.x + bars.width - 10, y: bars.y + 10 };
+  await touch('touchStart', from);
+  await expect(page.getByRole('menu')).toBeVisible();
+  await touch('touchEnd');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('menu')).toBeHidden();
+
+  // Sent without waiting, so that a busy machine cannot stretch the swipe into a long press.
+  const moves = numbers(1, 6).map((step) => ['touchMove', { ...from, x: from.x - step * 20 }]);
+  await Promise.all([['touchStart', from], ...moves].map((event) => touch(...event)));
+  await touch('touchEnd');
+  await expect(shown(page, 'Reply to Ben Okoro')).toBeVisible();
+  await expect(button(page, 'Play voice note')).toBeVisible();
 });
 
 test('a refused message says why, and can be retried or deleted', async ({ start, open }) => {
@@ -201,7 +227,8 @@ test('a refused message says why, and can be retried or deleted', async ({ start
   await expect(refused).toBeHidden();
 
   await company.transact(({ db }) =>
-    db.updateTable('employees').set({ active: true }).where('id', '=', ben.id).execute());
+    db.updateTable('employees').set({ active: true }).where('id', '=', ben.id).execute(),
+  );
   await button(bubble(page, 'Are you in today?'), 'Retry').click();
   await expect(tick(bubble(page, 'Are you in today?'), 'Sent')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { nudge } from '../../device/haptics';
+import { useVoicePlayback } from '../../stores/voicePlayback';
 import { useColors } from '../../theme/useColors';
 import { Icon } from '../ui/Icon';
 import { useOpenConversation, useView } from './viewState';
@@ -61,8 +62,9 @@ export function Swipeable({ message, children }) {
   const pull = useView((state) => (state.swiped === message ? state.pull : 0));
 
   function noteTouch() {
-    // A voice note's own drag seeks.
-    const canReply = message.id && !message.deletedAt && message.kind !== 'voice';
+    // A drag across the voice note that is being heard seeks.
+    const canReply =
+      message.id && !message.deletedAt && useVoicePlayback.getState().id !== message.id;
     view.setState({ touched: canReply ? message : null });
     return false;
   }

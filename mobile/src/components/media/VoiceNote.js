@@ -61,6 +61,8 @@ export function VoiceNote({ messageId: id, file, upload, quietTone, onLongPress 
         waveform={file.waveform}
         position={playback?.position ?? 0}
         duration={file.durationSec}
+        isOpen={Boolean(playback)}
+        onLongPress={onLongPress}
         onSeek={(position) => seekVoice(id, file, position)}
       >
         <Text variant="small" tone={quietTone} numberOfLines={1}>

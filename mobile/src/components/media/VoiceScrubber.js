@@ -1,24 +1,36 @@
 import { WAVEFORM_BARS } from '@companion/rules/media/limits';
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Waveform } from './Waveform';
 import { formatLength } from './kinds';
+import { useScrubGesture } from './useScrubGesture';
 
 const FLAT = Array(WAVEFORM_BARS).fill(20);
 const STEP_SECONDS = 5;
 const STEPS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-/** The waveform as a slider: tap or drag it, or step it by keyboard or screen reader. */
-export function VoiceScrubber({ waveform, position, duration, onSeek, children }) {
+/**
+ * The waveform as a slider: tap it, or step it by keyboard or screen reader. It is dragged only
+ * while its note `isOpen`, since otherwise a swipe across it replies.
+ */
+export function VoiceScrubber({
+  waveform,
+  position,
+  duration,
+  isOpen,
+  onSeek,
+  onLongPress,
+  children,
+}) {
   const { t } = useTranslation();
-  const track = useRef({ left: 0, width: 1 });
-  const [dragged, setDragged] = useState(null);
+  const { dragged, gesture } = useScrubGesture({
+    canDrag: isOpen,
+    onPick: (share) => onSeek(share * duration),
+    onLongPress,
+  });
 
   const clamp = (seconds) => Math.min(duration, Math.max(0, seconds));
-  const secondsAt = ({ pageX }) =>
-    clamp(((pageX - track.current.left) / track.current.width) * duration);
   const step = (name) => STEPS[name] && onSeek(clamp(position + STEPS[name] * STEP_SECONDS));
 
   return (
@@ -37,20 +49,10 @@ export function VoiceScrubber({ waveform, position, duration, onSeek, children }
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
       onKeyDown={({ key }) => step(key)}
-      onLayout={({ nativeEvent }) => (track.current.width = nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={({ nativeEvent }) => {
-        track.current.left = nativeEvent.pageX - nativeEvent.locationX;
-      }}
-      onResponderMove={({ nativeEvent }) => setDragged(secondsAt(nativeEvent))}
-      onResponderTerminate={() => setDragged(null)}
-      onResponderRelease={({ nativeEvent }) => {
-        setDragged(null);
-        onSeek(secondsAt(nativeEvent));
-      }}
+      {...gesture}
       style={styles.track}
     >
-      <Waveform bars={waveform ?? FLAT} share={(dragged ?? position) / duration} />
+      <Waveform bars={waveform ?? FLAT} share={dragged ?? position / duration} />
       <View style={styles.passive}>{children}</View>
     </View>
   );
