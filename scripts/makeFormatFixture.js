@@ -37,7 +37,7 @@ async function shrinkPictures(media) {
 }
 
 const [format] = process.argv.slice(2);
-if (!/^\d+$/.test(format)) throw new Error('Usage: node scripts/makeFormatFixture.js FORMAT');
+if (!/^\d+$/.test(format)) throw new Error('Usage: npm run fixture -- FORMAT');
 
 const company = await openCompany({ demo: true });
 const folder = company.env.DATA_DIR;

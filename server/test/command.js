@@ -6,7 +6,7 @@ import { freePort } from './freePort.js';
 
 const BIN = fileURLToPath(new URL('../bin/companion.js', import.meta.url));
 
-export const COMPANION = [process.execPath, BIN];
+const COMPANION = [process.execPath, BIN];
 
 /** Runs `companion` to its end, with only the given settings. */
 export function runCompanion(args, env) {
