@@ -10,7 +10,7 @@ export default {
         'bench/suites/*.js',
         'e2e/*.test.js',
       ],
-      ignoreBinaries: ['redis-server'],
+      ignoreBinaries: ['glewlwyd', 'redis-server'],
       // Run by scripts/prepare.js.
       ignoreDependencies: ['patch-package'],
     },

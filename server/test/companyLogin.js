@@ -9,7 +9,7 @@ import { startCompany } from './startCompany.js';
 const RETURN_URL = 'companion://signed-in';
 
 /** Follows redirects as a browser would, choosing `subject` on the provider's page. */
-export async function browseLogin(startUrl, subject) {
+async function browseLogin(startUrl, subject) {
   const cookies = new Map();
   let url = startUrl;
   while (url.startsWith('http')) {
@@ -25,8 +25,8 @@ export async function browseLogin(startUrl, subject) {
   return Object.fromEntries(new URL(url).searchParams);
 }
 
-/** What the app does before it trades the code: returns `{ code, codeVerifier }` or `{ error }`. */
-export async function logIn(serverUrl, subject, returnUrl = RETURN_URL) {
+/** The address at which the app begins a sign-in, and the verifier that it keeps. */
+export function beginLogin(serverUrl, returnUrl = RETURN_URL) {
   const codeVerifier = newSecret();
   const query = new URLSearchParams({
     redirect_uri: returnUrl,
@@ -34,7 +34,17 @@ export async function logIn(serverUrl, subject, returnUrl = RETURN_URL) {
     code_challenge: digest(codeVerifier),
     code_challenge_method: 'S256',
   });
-  return { ...(await browseLogin(`${serverUrl}/auth/start?${query}`, subject)), codeVerifier };
+  return { startUrl: `${serverUrl}/auth/start?${query}`, codeVerifier };
+}
+
+export async function followOnce(url) {
+  return (await fetch(url, { redirect: 'manual' })).headers.get('location');
+}
+
+/** What the app does before it trades the code: returns `{ code, codeVerifier }` or `{ error }`. */
+export async function logIn(serverUrl, subject, returnUrl) {
+  const { startUrl, codeVerifier } = beginLogin(serverUrl, returnUrl);
+  return { ...(await browseLogin(startUrl, subject)), codeVerifier };
 }
 
 /** A real OpenID provider at `issuer`, for one test. Returns a function that stops it early. */

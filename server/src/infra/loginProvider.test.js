@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { logIn } from '../../test/companyLogin.js';
+import { beginLogin, followOnce, logIn } from '../../test/companyLogin.js';
 import { CLIENT, newKey, startCompanyWithScriptedLogin } from '../../test/scriptedLogin.js';
 
 const DISCOVERY = '/.well-known/openid-configuration';
@@ -48,17 +48,9 @@ test('a new key works at once, even under the old id, and an unpublished one nev
 
 test('the provider’s answer cannot be played twice', async () => {
   const { url, nobody, requestsTo } = await startCompanyWithScriptedLogin();
-  const follow = async (address) =>
-    (await fetch(address, { redirect: 'manual' })).headers.get('location');
-  const query = new URLSearchParams({
-    redirect_uri: 'companion://signed-in',
-    state: 'app-state',
-    code_challenge: 'c'.repeat(43),
-    code_challenge_method: 'S256',
-  });
-  const callback = await follow(await follow(`${url}/auth/start?${query}`));
+  const callback = await followOnce(await followOnce(beginLogin(url).startUrl));
 
-  expect(await follow(callback)).toContain('code=');
+  expect(await followOnce(callback)).toContain('code=');
   await expect(nobody.get(callback.slice(url.length))).rejects.toMatchObject({
     code: 'login_expired',
   });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { digest, newSecret } from '../../src/infra/ids.js';
 import { createCaller } from '../caller.js';
+import { beginLogin, followOnce } from '../companyLogin.js';
 import { startCompany } from '../startCompany.js';
 import { startGlewlwyd } from './glewlwyd.js';
 
@@ -19,21 +19,14 @@ async function startWithGlewlwyd(env) {
   await provider.addClient({ ...CLIENT, redirectUri: `${company.url}/auth/callback` });
   await provider.addUser('ana', 'Ana@test.example');
   await provider.addUser('stranger', 'stranger@test.example');
-  const follow = async (url) => (await fetch(url, { redirect: 'manual' })).headers.get('location');
 
   /** `edit` may change the provider's answer on its way back. */
   async function signIn(username, edit = () => {}) {
-    const codeVerifier = newSecret();
-    const query = new URLSearchParams({
-      redirect_uri: 'companion://signed-in',
-      state: 'app-state',
-      code_challenge: digest(codeVerifier),
-      code_challenge_method: 'S256',
-    });
-    const atProvider = await follow(`${company.url}/auth/start?${query}`);
+    const { startUrl, codeVerifier } = beginLogin(company.url);
+    const atProvider = await followOnce(startUrl);
     const callback = new URL(await provider.authorize(atProvider, username));
     edit(callback.searchParams);
-    const { code, error } = Object.fromEntries(new URL(await follow(callback)).searchParams);
+    const { code, error } = Object.fromEntries(new URL(await followOnce(callback)).searchParams);
     if (error) throw new Error(error, { cause: company.logs.at(-1).err?.stack });
     const { token } = await company.nobody.post('/auth/session', { code, codeVerifier });
     return createCaller(company.url, token).get('/me');
