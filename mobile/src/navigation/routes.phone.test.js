@@ -9,6 +9,7 @@ const ROUTES = readdirSync('app/(main)/(pages)', { recursive: true })
 
 // The list that a route's `[id]` comes from, and whose it is if not Daniel's.
 const LISTS = {
+  '/admin/people': ['/admin/employees'],
   '/admin/lunch': ['/admin/lunch-sites'],
   '/admin/policies': ['/policies'],
   '/admin/rooms': ['/admin/rooms'],
