@@ -1,6 +1,6 @@
 import { MULTIPLE_DECIMALS } from './limits.js';
 import { fitsWithin, largestRequest } from './maximum.js';
-import { dateName, monthsAfter, monthsWithin, shiftMonth } from './months.js';
+import { dateName, laterOf, monthOf, monthsAfter, monthsWithin, shiftMonth } from './months.js';
 import { buildSchedule, peakOf } from './schedule.js';
 
 // A person's `standing` is `{ profile, openLoans, hasPending, capPercent, today, firstMonth }`.
@@ -54,7 +54,7 @@ function dayOfEnoughRoom(product, standing) {
       largestFor(product, {
         ...standing,
         openLoans: standing.openLoans.filter((loan) => endOf(loan) > month),
-        firstMonth: shiftMonth(month, 1),
+        firstMonth: laterOf(standing.firstMonth, shiftMonth(month, 1)),
       }),
     );
   return lastMonth ? `${shiftMonth(lastMonth, 1)}-01` : null;
@@ -69,11 +69,11 @@ function personalBar(product, { profile, hasPending, today, firstMonth }) {
   if (profile.onHold) return reason('on_hold', 'Finance has put your new requests on hold');
 
   const { hireDate, contractEnd } = profile;
-  if (monthsWithin(contractEnd, firstMonth) < product.minMonths) {
+  const servedOn = monthsAfter(hireDate, product.serviceMonths);
+  if (monthsWithin(contractEnd, laterOf(firstMonth, monthOf(servedOn))) < product.minMonths) {
     const message = `Your contract’s end, ${dateName(contractEnd, today)}, leaves too few months to repay`;
     return reason('contract_ending', message, contractEnd);
   }
-  const servedOn = monthsAfter(hireDate, product.serviceMonths);
   if (servedOn > today) {
     return reason('service_too_short', `Eligible from ${dateName(servedOn, today)}`, servedOn);
   }
@@ -83,6 +83,9 @@ function personalBar(product, { profile, hasPending, today, firstMonth }) {
 function whyNoRoom(product, standing) {
   const code = hasTooManyOpen(product, standing) ? 'too_many_open' : 'no_room';
   const date = dayOfEnoughRoom(product, standing);
+  if (date && date <= standing.today) {
+    return reason(code, 'Eligible once finance confirms your last payroll deduction');
+  }
   if (date) {
     const day = dateName(date, standing.today);
     return reason(code, `Eligible from ${day}, once you have repaid more of what you owe`, date);

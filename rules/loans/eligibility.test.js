@@ -47,6 +47,16 @@ test.each([
     standing({ contractEnd: '2027-01-30' }),
   ],
   [
+    'Your contract’s end, 28 February, leaves too few months to repay',
+    '2027-02-28',
+    standing({ hireDate: '2026-12-03', contractEnd: '2027-02-28' }),
+  ],
+  [
+    'Eligible once finance confirms your last payroll deduction',
+    null,
+    standing({}, { openLoans: [owing(ADVANCE.id, 100, '2026-12')] }),
+  ],
+  [
     'Eligible from 1 March, once you have repaid more of what you owe',
     '2027-03-01',
     standing({}, { openLoans: [owing(ADVANCE.id, 100, '2027-02')] }),

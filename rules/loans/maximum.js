@@ -21,12 +21,12 @@ export function fitsWithin(monthlyRoom, terms) {
 
 // Rounding makes the last instalment rise and fall as the amount grows, so one search could stop
 // short. Among amounts that share a regular instalment it only rises: search those, highest first.
-function largestOver(terms, least, most, monthlyRoom) {
+function largestOver(terms, least, most, monthlyRoom, steps) {
   const regular = (amount) => (terms.months === 1 ? 0 : regularInstalment({ ...terms, amount }));
   const last = (amount) => draftSchedule({ ...terms, amount }).at(-1).amount;
 
   let top = lastPassing(least, most, (amount) => regular(amount) <= monthlyRoom);
-  for (let step = 0; step < MAX_STEPS_DOWN && top >= least; step += 1) {
+  for (let step = 0; step < steps && top >= least; step += 1) {
     const instalment = regular(top);
     const below = lastPassing(least, top, (amount) => regular(amount) < instalment);
     const amount = lastPassing(below + 1, top, (tried) => last(tried) <= monthlyRoom);
@@ -40,10 +40,13 @@ function largestOver(terms, least, most, monthlyRoom) {
 export function largestRequest(limits) {
   const { minAmount, ceiling, minMonths, maxMonths, monthlyRoom, terms } = limits;
   let best = null;
-  for (let months = maxMonths; months >= minMonths; months -= 1) {
-    const least = best ? best.amount + 1 : minAmount;
-    const amount = largestOver({ ...terms, months }, least, ceiling, monthlyRoom);
-    if (amount) best = { amount, months };
+  // Long terms at high rates fail step after step. A first, shallow pass leaves them little to try.
+  for (const steps of [1, MAX_STEPS_DOWN]) {
+    for (let months = maxMonths; months >= minMonths; months -= 1) {
+      const least = best ? best.amount + 1 : minAmount;
+      const amount = largestOver({ ...terms, months }, least, ceiling, monthlyRoom, steps);
+      if (amount) best = { amount, months };
+    }
   }
   return best;
 }

@@ -50,7 +50,7 @@ export function RequestForm({ offer, firstMonth, consentText, start, knownFiles 
     defaultValues: {
       productId: offer.id,
       amount: null,
-      months: offer.maxMonths,
+      months: offer.maxAmountMonths ?? offer.maxMonths,
       reason: '',
       documentKeys: [],
       consent: false,
