@@ -131,6 +131,18 @@ test('a correction is a reversing entry, and brings back what was owed', async (
   expect(await reverse(loan.id, payout)).toMatchObject({ status: 'approved', balance: 0 });
 });
 
+test('the database itself refuses to change or delete a ledger entry', async () => {
+  const { ana, lend, transact } = await startLending();
+  await lend(ana, 30_000, 3);
+
+  for (const tamper of [
+    ({ db }) => db.updateTable('loanEntries').set({ principal: 1 }).execute(),
+    ({ db }) => db.deleteFrom('loanEntries').execute(),
+  ]) {
+    await expect(transact(tamper)).rejects.toThrow('The ledger is append-only');
+  }
+});
+
 test('a leaver is left out of payroll, and is settled or written off', async () => {
   const lending = await startLending();
   const { ana, ben, finance, transact, lend, act, repay, reverse, runMonth, read } = lending;

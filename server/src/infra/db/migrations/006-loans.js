@@ -1,4 +1,20 @@
-export async function up({ createTable, id, ref, text, instant, date, integer, boolean, json }) {
+import { sql } from 'kysely';
+
+const APPEND_ONLY = {
+  sqlite: ['update', 'delete'].map(
+    (change) => `create trigger "loanEntries_no_${change}" before ${change} on "loanEntries" begin
+      select raise(abort, 'The ledger is append-only'); end`,
+  ),
+  postgres: [
+    `create function "refuseLedgerChange"() returns trigger language plpgsql as
+      $$ begin raise exception 'The ledger is append-only'; end $$`,
+    `create trigger "loanEntries_no_change" before update or delete on "loanEntries"
+      for each row execute function "refuseLedgerChange"()`,
+  ],
+};
+
+export async function up(tools) {
+  const { db, engine, createTable, id, ref, text, instant, date, integer, boolean, json } = tools;
   await createTable(
     'payProfiles',
     {
@@ -93,6 +109,7 @@ export async function up({ createTable, id, ref, text, instant, date, integer, b
       ],
     },
   );
+  for (const statement of APPEND_ONLY[engine]) await sql.raw(statement).execute(db);
   await createTable(
     'loanSkips',
     { id, loanId: ref('loans'), month: text, reason: text, ...decision },
