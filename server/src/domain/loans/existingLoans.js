@@ -6,7 +6,7 @@ import { newId } from '../../infra/ids.js';
 import { lockCurrency } from '../office/office.js';
 import { announce, lockLoans } from './changes.js';
 import { post } from './ledger.js';
-import { earliestOpenMonth, officeToday } from './payrollCalendar.js';
+import { firstMonthFor, officeToday } from './payrollCalendar.js';
 import { listProducts } from './products.js';
 
 /** The figures that each loan was brought in with, by its outside reference. */
@@ -32,7 +32,7 @@ export async function openExistingLoans(tx, existing) {
 
   await lockCurrency(tx);
   const date = await officeToday(tx);
-  const earliestMonth = await earliestOpenMonth(tx);
+  const firstMonth = await firstMonthFor(tx, date);
   const productIds = new Map((await listProducts(tx)).map(({ id, name }) => [fold(name), id]));
   const loans = await post(
     tx,
@@ -48,7 +48,7 @@ export async function openExistingLoans(tx, existing) {
         createdAt: tx.now,
       },
       entry: { kind: 'opening', principal: figures.balance, date, reference: figures.reference },
-      schedule: startingIn(figures.nextMonth ?? earliestMonth, scheduleOfExisting(figures)),
+      schedule: startingIn(figures.nextMonth ?? firstMonth, scheduleOfExisting(figures)),
     })),
   );
   const origins = fresh.map((figures, index) => ({

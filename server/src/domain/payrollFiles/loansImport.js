@@ -4,7 +4,7 @@ import { quoted } from '../../infra/tables/faults.js';
 import { CONFIRMING_EMAIL, EMPLOYEE_NO, labelOf, matchEmployees } from '../imports/employees.js';
 import { lockLoans } from '../loans/changes.js';
 import { findExistingLoans, openExistingLoans } from '../loans/existingLoans.js';
-import { earliestOpenMonth } from '../loans/payrollCalendar.js';
+import { earliestOpenMonth, firstMonthFor, officeToday } from '../loans/payrollCalendar.js';
 
 // In a payroll file `name` is the employee's, and `months` could be the whole term.
 const COLUMN_OF = { name: 'product', months: 'monthsLeft', employeeId: 'employeeNo' };
@@ -44,6 +44,8 @@ async function plan(context, rows) {
     matched.map(({ reference }) => reference),
   );
   const earliestMonth = await earliestOpenMonth(context);
+  // After the cut-off, the old system may already have sent this month's deduction to payroll.
+  const firstMonth = await firstMonthFor(context, await officeToday(context));
 
   const entries = matched.map((cells) => {
     const { row, employee } = cells;
@@ -58,7 +60,7 @@ async function plan(context, rows) {
       label: labelOf(employee),
       loan,
       before: known && inColumns(known),
-      after: inColumns(loan),
+      after: inColumns(known ? loan : { ...loan, nextMonth: loan.nextMonth ?? firstMonth }),
     };
   });
   return { entries, problems };

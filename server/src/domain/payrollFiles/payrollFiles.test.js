@@ -180,3 +180,17 @@ test('existing loans open once, and a later file cannot rewrite them', async () 
     (await importAs(finance, 'loans', [LOANS, 'finance,L-07,Advance,500,500,5,,,'])).status,
   ).toBe('held');
 });
+
+test('after the cut-off, a loan with no next month starts a month later, as the preview says', async () => {
+  const { ana, finance } = await startCompany({ now: '2027-03-28T09:00:00Z' });
+  const file = [LOANS, 'ana,L-1,Car loan,900,600,6,,,'];
+
+  const { changes } = await previewAs(finance, 'loans', file);
+  await importAs(finance, 'loans', file);
+
+  expect(changes[0].fields).toContainEqual({ column: 'nextMonth', from: '', to: '2027-04' });
+  expect((await finance.get('/finance/loans')).items).toMatchObject([
+    { employeeId: ana.id, next: { month: '2027-04' } },
+  ]);
+  expect((await importAs(finance, 'loans', file)).status).toBe('unchanged');
+});
