@@ -178,6 +178,11 @@ test('finance services a loan: a skip, a short month, a correction, a write-off'
   await field(fin, 'Reason').fill('Agreed on leaving');
   await inSheet(fin, 'Write off');
   await see(fin, '$400.00 of $400.00 cleared');
+
+  await back(fin);
+  await back(fin);
+  await button(fin, /^Audit trail/).click();
+  await see(fin, 'Wrote off a loan to Ana Reyes');
 });
 
 test('saving a pay profile keeps what a colleague changed meanwhile', async ({ start, open }) => {

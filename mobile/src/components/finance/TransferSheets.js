@@ -55,7 +55,11 @@ export function RepaymentSheet({ loan, onClose }) {
     send: (repayment, options) => recordRepayment(loan.id, repayment, options),
     onDone: onClose,
   });
-  const note = t('finance.loan.repayNote', { amount: useMoney().format(loan.balance) });
+  const money = useMoney();
+  const repayable = loan.balance - (loan.monthWithPayroll ? loan.next.principal : 0);
+  const note = t(loan.monthWithPayroll ? 'finance.loan.repayRestNote' : 'finance.loan.repayNote', {
+    amount: money.format(repayable),
+  });
   return (
     <TransferSheet form={form} title={t('finance.loan.repay')} note={note} onClose={onClose}>
       <MoneyField form={form} name="amount" label={t('loans.form.amount')} />
@@ -63,7 +67,7 @@ export function RepaymentSheet({ loan, onClose }) {
         kind="tonal"
         label={t('finance.loan.repayAll')}
         onPress={() =>
-          form.setValue('amount', loan.balance, { shouldDirty: true, shouldValidate: true })
+          form.setValue('amount', repayable, { shouldDirty: true, shouldValidate: true })
         }
       />
     </TransferSheet>
