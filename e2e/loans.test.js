@@ -37,7 +37,9 @@ test('a loan goes from import to settled, live on both screens', async ({ start,
   await button(fin, 'Save').click();
   await see(ana, 'Finance has not added your details yet');
 
-  await fin.goto('./finance/manage');
+  await expect(fin).toHaveURL(/finance\/products$/);
+  await back(fin);
+  await button(fin, 'Manage').click();
   await button(fin, /^Import pay profiles/).click();
   const buffer = Buffer.from('employeeNo;netPay;hireDate\nana;4.000,00;2020-01-06\n');
   await choose(fin, 'Choose a file', { name: 'pay.csv', mimeType: 'text/csv', buffer });

@@ -60,6 +60,8 @@ export function Timeline({ request }) {
       role="list"
       aria-label={t('loans.timeline.title')}
       aria-live="polite"
+      // The page may hold no control, and a keyboard must be able to scroll it.
+      tabIndex={0}
       style={styles.steps}
     >
       {steps.map(({ key, mark, at, day, by, comment }, index) => {
