@@ -14,5 +14,5 @@ i18n.use(initReactI18next).init({
   missingKeyHandler: (_languages, _namespace, key) => console.error(`No text for ${key}`),
 });
 
-/** For code outside components, which use `useTranslation`. */
+/** For code outside components, and for message rows, where the hook is a tenth of the work. */
 export const { t } = i18n;

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n/translate';
 import { discardQueued } from '../../stores/chat/outbox';
 import { colorOfPerson, useColors } from '../../theme/useColors';
 import { previewOf } from '../../utils/messageText';
@@ -49,7 +49,6 @@ function stampPlaceOf(message, file) {
 }
 
 export function Bubble({ ref, message, delivery, startsRun, endsRun, showsSender, onLongPress }) {
-  const { t } = useTranslation();
   const colors = useColors();
   const isOwn = Boolean(delivery);
   const tone = isOwn ? 'ownBubbleTime' : 'otherBubbleTime';

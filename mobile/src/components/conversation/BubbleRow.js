@@ -1,7 +1,7 @@
 import { memo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { nudge } from '../../device/haptics';
+import { t } from '../../i18n/translate';
 import { Avatar } from '../ui/Avatar';
 import { Bubble } from './Bubble';
 import { Flash } from './Flash';
@@ -54,7 +54,6 @@ export const BubbleRow = memo(function BubbleRow({
   endsRun,
   isGroup,
 }) {
-  const { t } = useTranslation();
   const isOwn = Boolean(delivery);
   const isLive = Boolean(message.id) && !message.deletedAt;
   const showsSender = isGroup && !isOwn;

@@ -1,7 +1,7 @@
 import { HOUR } from '@companion/rules/common/durations';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
+import { t } from '../../i18n/translate';
 import { useMe } from '../../stores/account';
 import { useColors } from '../../theme/useColors';
 import { formatPhoneDay } from '../../utils/dates';
@@ -21,7 +21,6 @@ export function SystemLine({ message }) {
 }
 
 export function UnreadDivider() {
-  const { t } = useTranslation();
   return (
     <View style={[styles.divider, { backgroundColor: useColors().otherBubble }]}>
       <Text

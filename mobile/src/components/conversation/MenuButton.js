@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { t } from '../../i18n/translate';
 import { useColors } from '../../theme/useColors';
 import { Icon } from '../ui/Icon';
 
@@ -9,7 +9,6 @@ import { Icon } from '../ui/Icon';
  * bubble and is drawn only while hovered or focused.
  */
 export function MenuButton({ isOwn, isRowHovered, onPress }) {
-  const { t } = useTranslation();
   const backgroundColor = useColors().otherBubble;
   const [isFocused, setFocused] = useState(false);
   return (

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { linkProps } from '../../device/desktop';
+import { t } from '../../i18n/translate';
 import { showToast } from '../../stores/overlays';
 import { Text } from '../ui/Text';
 import { isFewEmoji, textParts } from './textParts';
 
 function Target({ text, href, personId }) {
-  const { t } = useTranslation();
   const props = href
     ? { ...linkProps(href, () => showToast(t('conversation.bubble.noApp'))), style: styles.link }
     : { role: 'link', weight: 'medium', onPress: () => router.push(`/directory/${personId}`) };

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n/translate';
 import { useMe } from '../../stores/account';
 import { useColors } from '../../theme/useColors';
 import { previewOf } from '../../utils/messageText';
@@ -8,7 +8,6 @@ import { Excerpt } from './Excerpt';
 import { useOpenConversation } from './viewState';
 
 export function Quote({ message: { replyTo: quote, seq }, onLongPress }) {
-  const { t } = useTranslation();
   const { timeline } = useOpenConversation();
   const me = useMe();
   const frame = [styles.quote, { backgroundColor: useColors().bubbleInset }];

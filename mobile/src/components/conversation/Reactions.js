@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n/translate';
 import { useMe } from '../../stores/account';
 import { useColors } from '../../theme/useColors';
 import { Tap } from '../ui/Tap';
@@ -12,7 +12,6 @@ export function hasReactions(message) {
 
 /** A chip for each emoji, which a tap toggles and a long press explains. `children` end the line. */
 export function Reactions({ message, children }) {
-  const { t } = useTranslation();
   const { actions } = useOpenConversation();
   const colors = useColors();
   const me = useMe();

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
+import { t } from '../../i18n/translate';
 import { formatPhoneTime } from '../../utils/dates';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -19,7 +19,6 @@ export function stampWidth(message, delivery) {
 
 /** The corner of a bubble: its time and, on one's own, how far it has got. */
 export function Stamp({ message, delivery, tone, style }) {
-  const { t } = useTranslation();
   const time = formatPhoneTime(message.sentAt ?? message.queuedAt);
   return (
     <View style={[styles.stamp, style]}>
