@@ -13,6 +13,12 @@ import { Text } from '../ui/Text';
 import { ConversationAvatar } from './ConversationAvatar';
 import { useRowLine } from './useRowLine';
 
+const AVATAR_SIZE = 52;
+const PADDING = 8;
+
+/** A row's height, unless the text is enlarged. */
+export const ROW_HEIGHT = AVATAR_SIZE + 2 * PADDING;
+
 const DELIVERY_ICONS = {
   waiting: { name: 'clock-outline', tone: 'quiet' },
   refused: { name: 'alert-circle', tone: 'error' },
@@ -85,7 +91,7 @@ export const ConversationRow = memo(function ConversationRow({
       {...(onMenu && menuGestures(t('chat.row.actions'), () => onMenu(id)))}
       style={[styles.row, isSelected && { backgroundColor: colors.selected }]}
     >
-      <ConversationAvatar conversation={conversation} size={52} />
+      <ConversationAvatar conversation={conversation} size={AVATAR_SIZE} />
       <View style={styles.lines}>
         <View style={styles.line}>
           <View style={[styles.line, styles.main]}>
@@ -119,7 +125,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
     paddingHorizontal: 12,
-    paddingVertical: 8,
+    paddingVertical: PADDING,
     userSelect: 'none',
   },
   lines: { flex: 1, minWidth: 0, gap: 2 },

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useHeldWhileCovered } from '../../hooks/useHeldWhileCovered';
 import { useConnection } from '../../live/connection';
 import { idsToPrefetch } from '../../stores/chat/prefetch';
@@ -16,7 +16,7 @@ import { QueryList } from '../ui/QueryList';
 import { Row } from '../ui/Row';
 import { SearchField } from '../ui/SearchField';
 import { ConversationMenu } from './ConversationMenu';
-import { ConversationRow } from './ConversationRow';
+import { ConversationRow, ROW_HEIGHT } from './ConversationRow';
 import { SearchResults } from './SearchResults';
 import { StrandedMessage } from './StrandedMessage';
 import { useListedConversations } from './useListedConversations';
@@ -30,6 +30,11 @@ const FILTERS = {
 
 function startOne() {
   router.push('/chats/new');
+}
+
+// Under an open chat a browser measures each row as zero, and the list would then draw all of them.
+function heightOfRow() {
+  return ROW_HEIGHT;
 }
 
 function usePrefetch(conversations) {
@@ -57,6 +62,7 @@ function ArchiveRow({ archived, onPress }) {
 export function ConversationsPane({ selectedId }) {
   const { t } = useTranslation();
   const list = useListedConversations();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   const [text, setText] = useState('');
   const [filter, setFilter] = useState('all');
   const [isInArchive, setInArchive] = useState(false);
@@ -158,6 +164,7 @@ export function ConversationsPane({ selectedId }) {
               filter !== 'unread' && { label: t('chat.list.startOne'), onPress: startOne },
           }}
           renderItem={renderConversation}
+          getFixedItemSize={hasLargeText ? undefined : heightOfRow}
         />
       )}
       {inMenu ? <ConversationMenu conversation={inMenu} onClose={() => setMenuId(null)} /> : null}
