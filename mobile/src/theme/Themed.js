@@ -1,10 +1,10 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider, configureFonts } from 'react-native-paper';
 import { darkColors, lightColors } from './colors';
 import { FAMILIES } from './type';
+import { useColors } from './useColors';
 
 // Paper's own icon is an image with no name, which screen readers stop at.
 const PAPER_SETTINGS = {
@@ -61,7 +61,7 @@ const dark = libraryThemes(MD3DarkTheme, DarkTheme, darkColors);
 
 /** Gives Paper and the router our colours. */
 export function Themed({ children }) {
-  const { paper, navigation } = useColorScheme() === 'dark' ? dark : light;
+  const { paper, navigation } = useColors() === darkColors ? dark : light;
   return (
     <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
       <ThemeProvider value={navigation}>{children}</ThemeProvider>

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { StyleSheet } from 'react-native';
 
 /** Each weight is its own family, because Android cannot pick a weight from a loaded font. */
 export const FAMILIES = {
@@ -20,7 +21,7 @@ function style(fontSize, lineHeight, weight = 'regular') {
   return { fontSize, lineHeight, fontFamily: FAMILIES[weight] };
 }
 
-export const TYPE = {
+export const TYPE = StyleSheet.create({
   display: style(30, 36, 'heavy'),
   headline: style(24, 30, 'heavy'),
   figure: style(22, 28, 'bold'),
@@ -31,4 +32,4 @@ export const TYPE = {
   caption: style(13, 18),
   small: style(12, 16),
   tiny: style(11, 14),
-};
+});

@@ -1,9 +1,16 @@
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
 import { darkColors, lightColors } from './colors';
 
-export function useColors() {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+function systemColors() {
+  return Appearance.getColorScheme() === 'dark' ? darkColors : lightColors;
 }
+
+/** One listener serves all, where `useColorScheme` would add one for every text and icon. */
+export const useColors = create((set) => {
+  Appearance.addChangeListener(() => set(systemColors(), true));
+  return systemColors();
+});
 
 /** The same one of `colors.people` for an id, every time. */
 export function colorOfPerson(colors, id) {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { t } from '../../i18n/translate';
 import { useColors } from '../../theme/useColors';
@@ -11,6 +11,8 @@ import { Icon } from '../ui/Icon';
 export function MenuButton({ isOwn, isRowHovered, onPress }) {
   const backgroundColor = useColors().otherBubble;
   const [isFocused, setFocused] = useState(false);
+  // It draws nothing at first, so it need not hold up a row's first frame.
+  if (!useDeferredValue(true, false)) return null;
   return (
     <Pressable
       role="button"

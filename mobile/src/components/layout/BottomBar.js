@@ -1,4 +1,5 @@
 import { useNavigation, usePathname } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,15 +14,23 @@ import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 
-function BarItem({ name, icon, count, isCurrent, onPress }) {
+/** Leads to `path`, or without one opens the drawer. Memoised: the bar redraws at every move. */
+const BarItem = memo(function BarItem({ name, path, icon, count, isCurrent }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const navigation = useNavigation();
+
+  function open() {
+    if (!path) navigation.dispatch({ type: 'OPEN_DRAWER' });
+    else if (!isCurrent) switchTo(path);
+  }
+
   return (
     <Tap
       filled
       label={count ? t('navigation.withCount', { name, count }) : name}
       aria-current={isCurrent && 'page'}
-      onPress={onPress}
+      onPress={open}
       style={styles.item}
     >
       <View style={[styles.icon, isCurrent && { backgroundColor: colors.selected }]}>
@@ -39,12 +48,11 @@ function BarItem({ name, icon, count, isCurrent, onPress }) {
       </Text>
     </Tap>
   );
-}
+});
 
 export function BottomBar() {
   const { t } = useTranslation();
   const colors = useColors();
-  const navigation = useNavigation();
   const pathname = usePathname();
   const counts = useCounts();
   const isWide = useIsWide();
@@ -69,14 +77,10 @@ export function BottomBar() {
           icon={icon}
           count={counts[key]}
           isCurrent={path === pathname}
-          onPress={() => path !== pathname && switchTo(path)}
+          path={path}
         />
       ))}
-      <BarItem
-        name={t('actions.menu')}
-        icon="menu"
-        onPress={() => navigation.dispatch({ type: 'OPEN_DRAWER' })}
-      />
+      <BarItem name={t('actions.menu')} icon="menu" />
     </View>
   );
 }

@@ -49,6 +49,23 @@ const Entry = memo(function Entry({
   );
 });
 
+const Identity = memo(function Identity({ me }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View style={styles.brand}>
+        <Text variant="figure" weight="heavy" tone="link">
+          {t('appName')}
+        </Text>
+        <Text variant="small" tone="quiet">
+          {me.office.companyName || t('signIn.tagline')}
+        </Text>
+      </View>
+      <Row leading={<Avatar of={me} />} title={me.name} detail={me.title} />
+    </>
+  );
+});
+
 export function DrawerMenu({ navigation }) {
   const { t } = useTranslation();
   const colors = useColors();
@@ -85,15 +102,7 @@ export function DrawerMenu({ navigation }) {
       aria-hidden={isHidden}
       contentContainerStyle={{ paddingTop: top, paddingBottom: bottom }}
     >
-      <View style={styles.brand}>
-        <Text variant="figure" weight="heavy" tone="link">
-          {t('appName')}
-        </Text>
-        <Text variant="small" tone="quiet">
-          {me.office.companyName || t('signIn.tagline')}
-        </Text>
-      </View>
-      <Row leading={<Avatar of={me} />} title={me.name} detail={me.title} />
+      <Identity me={me} />
       {SECTIONS.map((groups) => destinationsFor(me, ...groups))
         .filter((destinations) => destinations.length > 0)
         .map((destinations) => (
