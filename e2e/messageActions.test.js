@@ -173,11 +173,14 @@ test('on a touch screen, a swipe replies and a long press opens the menu', async
   const screen = await page.context().newCDPSession(page);
   const touch = (type, ...touchPoints) =>
     screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  // Sent without waiting, so that a busy machine cannot stretch the swipe into a long press.
+  async function swipeLeft(from) {
+    const moves = numbers(1, 6).map((step) => ['touchMove', { ...from, x: from.x - step * 20 }]);
+    await Promise.all([['touchStart', from], ...moves].map((event) => touch(...event)));
+    await touch('touchEnd');
+  }
   await bubble(page, 'Agreed').hover();
-  const y = (await bubble(page, 'Agreed').boundingBox()).y + 20;
-  await touch('touchStart', { x: 340, y });
-  for (let x = 320; x >= 200; x -= 20) await touch('touchMove', { x, y });
-  await touch('touchEnd');
+  await swipeLeft({ x: 340, y: (await bubble(page, 'Agreed').boundingBox()).y + 20 });
   await expect(shown(page, 'Reply to Dee Park')).toBeVisible();
 
   await touch('touchStart', { x: 100, y: (await bubble(page, 'Agreed').boundingBox()).y + 20 });
@@ -197,10 +200,7 @@ test('on a touch screen, a swipe replies and a long press opens the menu', async
   await page.keyboard.press('Escape');
   await expect(page.getByRole('menu')).toBeHidden();
 
-  // Sent without waiting, so that a busy machine cannot stretch the swipe into a long press.
-  const moves = numbers(1, 6).map((step) => ['touchMove', { ...from, x: from.x - step * 20 }]);
-  await Promise.all([['touchStart', from], ...moves].map((event) => touch(...event)));
-  await touch('touchEnd');
+  await swipeLeft(from);
   await expect(shown(page, 'Reply to Ben Okoro')).toBeVisible();
   await expect(button(page, 'Play voice note')).toBeVisible();
 });

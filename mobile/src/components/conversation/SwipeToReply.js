@@ -15,18 +15,30 @@ function createSwipe({ view, actions }) {
   const pull = new Animated.Value(0);
   pull.addListener(({ value }) => view.setState({ pull: value }));
   const isFarEnough = () => view.getState().pull >= REPLY_DISTANCE;
+  // An object, because the worklets plugin copies the variables that a gesture's callback uses.
+  const origin = { x: 0 };
+
+  // From the touch, not from activation: a busy device may report a whole flick as one move.
+  function follow({ absoluteX }) {
+    if (!view.getState().swiped) return;
+    const distance = origin.x - absoluteX;
+    if (!isFarEnough() && distance >= REPLY_DISTANCE) nudge();
+    pull.setValue(Math.max(0, Math.min(FURTHEST, distance)));
+  }
 
   return Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX(-12)
     .failOffsetX(12)
     .failOffsetY([-12, 12])
-    .onStart(() => view.setState(({ touched }) => ({ swiped: touched })))
-    .onUpdate(({ translationX }) => {
-      if (!view.getState().swiped) return;
-      if (!isFarEnough() && -translationX >= REPLY_DISTANCE) nudge();
-      pull.setValue(Math.max(0, Math.min(FURTHEST, -translationX)));
+    .onBegin(({ absoluteX }) => {
+      origin.x = absoluteX;
     })
+    .onStart((event) => {
+      view.setState(({ touched }) => ({ swiped: touched }));
+      follow(event);
+    })
+    .onUpdate(follow)
     .onEnd((_event, isCompleted) => {
       if (isCompleted && isFarEnough()) actions.reply(view.getState().swiped);
       Animated.timing(pull, { toValue: 0, duration: 140, useNativeDriver: false }).start();
