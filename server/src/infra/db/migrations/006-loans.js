@@ -6,7 +6,7 @@ const APPEND_ONLY = {
       select raise(abort, 'The ledger is append-only'); end`,
   ),
   postgres: [
-    `create function "refuseLedgerChange"() returns trigger language plpgsql as
+    `create or replace function "refuseLedgerChange"() returns trigger language plpgsql as
       $$ begin raise exception 'The ledger is append-only'; end $$`,
     `create trigger "loanEntries_no_change" before update or delete on "loanEntries"
       for each row execute function "refuseLedgerChange"()`,
