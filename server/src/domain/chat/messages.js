@@ -4,14 +4,13 @@ import { avatarUrlOf } from '../people/directory.js';
 
 /** The messages that the caller may see: those of their chats, from when they joined. */
 export function visibleMessages({ db, actor }) {
-  return db
-    .selectFrom('messages')
-    .innerJoin('conversationMembers as me', (join) =>
-      join
-        .onRef('me.conversationId', '=', 'messages.conversationId')
-        .on('me.employeeId', '=', actor.id)
-        .onRef('me.firstSeq', '<=', 'messages.seq'),
-    );
+  return db.selectFrom('messages').innerJoin('conversationMembers as me', (join) =>
+    join
+      .onRef('me.conversationId', '=', 'messages.conversationId')
+      .on('me.employeeId', '=', actor.id)
+      // `+ 0` keeps SQLite from scanning from here instead of from a page's own, later, start.
+      .on((eb) => eb('me.firstSeq', '<=', eb('messages.seq', '+', eb.lit(0)))),
+  );
 }
 
 /** Selects all that `toMessage` needs, the sender and the quoted message included. */
