@@ -1,7 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { startTransition, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { hasMouse } from '../../device/desktop';
@@ -23,9 +23,17 @@ import { useOpenConversation } from './viewState';
 
 const FOLLOW_THE_END = { animated: false };
 const SCREENS_AHEAD = 1.5;
+const HEADER_AND_COMPOSER = 114;
+const OFF_SCREEN_MARGIN = 250;
 
 function keyOfRow(row) {
   return row.key;
+}
+
+/** Guessed before layout, so that the first frame draws no rows that the bars would cover. */
+function likelySize() {
+  const { width, height } = Dimensions.get('window');
+  return { width, height: height - HEADER_AND_COMPOSER };
 }
 
 function startOf(rows, { seq, unread }) {
@@ -75,6 +83,8 @@ export function MessageList({ conversation, thread, placement }) {
   const start = useMemo(() => startOf(rows, placement), [placement]);
   // A render late, or the last page to load would be taken for new messages and scrolled past.
   const hadNewer = useDeferredValue(hasNewer);
+  // Rows beyond the screen wait until the ones on it have been shown.
+  const [drawDistance, setDrawDistance] = useState(0);
   const floatingDay = useRef(null);
   const browsed = useRef(null);
 
@@ -107,6 +117,9 @@ export function MessageList({ conversation, thread, placement }) {
           recycleItems={false}
           showImmediately
           estimatedItemSize={64}
+          drawDistance={drawDistance}
+          onLoad={() => startTransition(() => setDrawDistance(OFF_SCREEN_MARGIN))}
+          estimatedListSize={likelySize()}
           {...start}
           alignItemsAtEnd
           maintainVisibleContentPosition
