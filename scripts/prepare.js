@@ -52,7 +52,7 @@ async function refresh({ stamp, sources }, work) {
 const { npm_command: command, npm_lifecycle_event: event } = process.env;
 
 if (event === 'prepare' && ['ci', 'install'].includes(command)) {
-  run('npx --no patch-package --error-on-fail');
+  run('npx --no -- patch-package --error-on-fail');
   await refresh(INSTALL, () => {});
 } else {
   await refresh(INSTALL, () => {
